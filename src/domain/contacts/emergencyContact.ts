@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { areaIdSchema } from '../geo/areas';
+import { latitudeSchema, longitudeSchema } from '../geo/coordinates';
+import { contactPhoneSchema } from '../text/phone';
+import {
+  documentIdSchema,
+  nameFields,
+  timestampSchema,
+} from '../validation/fields';
+
+export const CONTACT_TYPES = [
+  'police',
+  'fire',
+  'ambulance',
+  'hospital',
+  'admin',
+  'other',
+] as const;
+export type ContactType = (typeof CONTACT_TYPES)[number];
+
+export const emergencyContactSchema = z.object({
+  id: documentIdSchema,
+  type: z.enum(CONTACT_TYPES),
+  ...nameFields,
+  phone: contactPhoneSchema,
+  /** Null for a district-wide contact. */
+  area: areaIdSchema.nullable().default(null),
+  lat: latitudeSchema.nullable().default(null),
+  lng: longitudeSchema.nullable().default(null),
+  /** When a moderator last confirmed that `phone` is answered. */
+  confirmedAt: timestampSchema.nullable().default(null),
+});
+
+export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
