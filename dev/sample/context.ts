@@ -1,0 +1,4 @@
+export interface SampleContext {
+  /** Sample dates are relative to this instant. */
+  now: number;
+}

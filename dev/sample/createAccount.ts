@@ -1,0 +1,38 @@
+import { auth, db } from '../../functions/src/core/admin';
+import type { User } from '../../src/domain/accounts/user';
+import { toDocumentData } from '../../src/domain/documents/timestamps';
+
+export const SAMPLE_PASSWORD = 'mohona-dev';
+
+export function getSampleEmail(uid: string): string {
+  return `${uid.replace(/^sample-/, '')}@mohona.test`;
+}
+
+/** Creates what a sign-up leaves behind: the Auth user, the user document and the phone index. */
+export async function createAccount(
+  fields: Pick<User, 'id' | 'name' | 'phone'> & Partial<User>,
+): Promise<User> {
+  const now = Date.now();
+  const user: User = {
+    authId: fields.id,
+    area: 'chandpur-sadar',
+    language: 'bn',
+    mutedTopics: [],
+    role: 'resident',
+    accountState: 'active',
+    termsAcceptedAt: now,
+    createdAt: now,
+    deletionRequestedAt: null,
+    ...fields,
+  };
+  await auth.createUser({
+    uid: user.id,
+    email: getSampleEmail(user.id),
+    password: SAMPLE_PASSWORD,
+  });
+  await db.collection('users').doc(user.id).set(toDocumentData(user));
+  if (user.phone) {
+    await db.collection('phoneIndex').doc(user.phone).set({ uid: user.id });
+  }
+  return user;
+}

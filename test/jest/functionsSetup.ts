@@ -1,0 +1,5 @@
+import { resetEmulators } from '../../dev/emulators/reset';
+import { db } from '../../functions/src/core/admin';
+
+beforeEach(resetEmulators);
+afterAll(() => db.terminate());
