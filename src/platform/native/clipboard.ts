@@ -1,0 +1,6 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import type { ClipboardAdapter } from '../types';
+
+export const clipboard: ClipboardAdapter = {
+  copyText: text => Clipboard.setString(text),
+};
