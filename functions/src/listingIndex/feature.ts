@@ -1,3 +1,6 @@
 import type { ServerFeature } from '../core/feature';
+import { repairListingIndex } from './maintenance';
 
-export const listingIndexFeature: ServerFeature = {};
+export const listingIndexFeature: ServerFeature = {
+  maintenanceSteps: { repairListingIndex },
+};

@@ -9,6 +9,7 @@ import { documentIdSchema } from '../validation/fields';
  */
 export const uploadPhotoContract = defineContract({
   name: 'uploadPhoto',
+  endpoint: 'photoApi',
   request: z.object({ uploadId: documentIdSchema, base64: z.string() }),
   response: z.object({ photoId: documentIdSchema }),
 });
