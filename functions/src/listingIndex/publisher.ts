@@ -16,7 +16,7 @@ import {
   writeShardGroup,
 } from './shardGroup';
 
-const CONCURRENT_GROUP_COUNT = 4;
+const CONCURRENT_GROUP_COUNT = 8;
 
 const checkpointReference = db.doc('publisher/checkpoint');
 

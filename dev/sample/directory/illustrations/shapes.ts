@@ -8,7 +8,7 @@ export const LEAF = '#2F8F5B';
 
 /** Wraps `layers`, back to front, in an SVG document with a 400 × 300 view box. */
 export function createSvg(background: string, ...layers: string[]): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 400 300">${drawRect(0, 0, 400, 300, background)}${layers.join('')}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="880" height="660" viewBox="0 0 400 300">${drawRect(0, 0, 400, 300, background)}${layers.join('')}</svg>`;
 }
 
 export function drawRect(
