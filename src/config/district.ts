@@ -75,6 +75,7 @@ export const district = {
       lng: 90.956917,
     },
   ],
+  headquartersAreaId: 'chandpur-sadar',
   emergencyNumber: '999',
   /** Bundled, so that they are available on a first launch with no network. */
   helplines: [

@@ -17,6 +17,7 @@ export const colors = {
   inverse: '#1E293B',
   backdrop: 'rgba(15, 23, 42, 0.5)',
   viewer: '#000000',
+  heroSky: '#FFC933',
   danger: '#DC2626',
   dangerText: '#B91C1C',
   dangerTint: '#FEF2F2',
@@ -47,7 +48,7 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  display: { fontSize: 32, lineHeight: 48, fontFamily: fonts.bold },
+  display: { fontSize: 28, lineHeight: 42, fontFamily: fonts.bold },
   title: { fontSize: 24, lineHeight: 36, fontFamily: fonts.bold },
   heading: { fontSize: 18, lineHeight: 27, fontFamily: fonts.semiBold },
   subheading: { fontSize: 16, lineHeight: 24, fontFamily: fonts.semiBold },

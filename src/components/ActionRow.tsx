@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../config/theme';
+import { AppText } from './AppText';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
+
+export interface IconAction extends Action {
+  icon: IconName;
+}
+
+/** The row of equal actions on a detail screen. */
+export function ActionRow({ actions }: { actions: IconAction[] }) {
+  return (
+    <Row wrap align="stretch">
+      {actions.map(({ icon, label, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          onPress={onPress}
+          style={styles.action}
+        >
+          <Icon name={icon} size={22} color={colors.link} />
+          <AppText variant="label" align="center">
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flexGrow: 1,
+    minWidth: '21%',
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../config/theme';
+import { useFormatter } from '../i18n/useFormatter';
+import { AppText } from './AppText';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  action?: Action;
+  isError?: boolean;
+}
+
+/** An inline prompt, explanation or failure. */
+export function Notice({
+  message,
+  icon = 'information-circle-outline',
+  action,
+  isError,
+}: NoticeProps) {
+  return (
+    <Row
+      wrap
+      justify="flex-end"
+      style={[styles.notice, isError && styles.error]}
+    >
+      <Row style={styles.content}>
+        <Icon
+          name={icon}
+          size={20}
+          color={isError ? colors.dangerText : colors.link}
+        />
+        <AppText
+          role={isError ? 'alert' : undefined}
+          aria-live="polite"
+          variant="small"
+          color={isError ? 'dangerText' : 'text'}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </Row>
+      {action && <Button {...action} variant="link" isCompact />}
+    </Row>
+  );
+}
+
+/** Shows the translation of `error`, or nothing when there is none. */
+export function ErrorNotice({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry?(): void;
+}) {
+  const { t, formatError } = useFormatter();
+  if (!error) {
+    return null;
+  }
+  return (
+    <Notice
+      isError
+      icon="alert-circle"
+      message={formatError(error)}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: sizes.touchTarget,
+    rowGap: 0,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.primaryBorder,
+    backgroundColor: colors.primaryTint,
+  },
+  error: {
+    borderColor: colors.dangerBorder,
+    backgroundColor: colors.dangerTint,
+  },
+  content: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.md },
+  message: { flex: 1 },
+});

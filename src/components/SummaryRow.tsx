@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../config/theme';
+import { AppText } from './AppText';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+interface SummaryRowProps {
+  leading?: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
+  /** Outside the pressable part, so that a screen reader reaches a button placed here. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** The picture, title and detail lines at the top of a card. */
+export function SummaryRow({
+  leading,
+  title,
+  subtitle,
+  children,
+  trailing,
+  onPress,
+}: SummaryRowProps) {
+  const content = (
+    <>
+      {leading}
+      <Column fill>
+        <AppText variant="subheading">{title}</AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="textCaption">
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </Column>
+    </>
+  );
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable
+          onPress={onPress}
+          hitSlop={spacing.sm}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minWidth: '55%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});

@@ -1,0 +1,41 @@
+import { colors } from '../../config/theme';
+import { useFormatter } from '../../i18n/useFormatter';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Column } from '../Layout';
+import { Touchable } from '../Touchable';
+import { fieldStyles } from './Field';
+
+interface PickerButtonProps {
+  label: string;
+  /** The chosen value as text; empty while nothing is chosen. */
+  valueText?: string | null;
+  icon?: IconName;
+  isInvalid?: boolean;
+  onPress(): void;
+}
+
+/** Looks like an input and opens a picker. Its accessible name is `label: value`. */
+export function PickerButton({
+  label,
+  valueText,
+  icon,
+  isInvalid,
+  onPress,
+}: PickerButtonProps) {
+  const { t } = useFormatter();
+  const text = valueText || t('common.choose');
+  return (
+    <Touchable
+      aria-label={`${label}: ${text}`}
+      onPress={onPress}
+      style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}
+    >
+      {icon && <Icon name={icon} size={20} color={colors.textCaption} />}
+      <Column fill>
+        <AppText color={valueText ? 'text' : 'textCaption'}>{text}</AppText>
+      </Column>
+      <Icon name="chevron-down" size={18} />
+    </Touchable>
+  );
+}

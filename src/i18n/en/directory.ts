@@ -1,0 +1,89 @@
+export const tabs = {
+  Home: 'Home',
+  Services: 'Services',
+  Emergency: 'Emergency',
+  Activity: 'Activity',
+  Profile: 'Profile',
+};
+
+export const home = {
+  searchPlaceholder: 'Find a doctor, launch or plumber',
+  otherLanguageShort: 'বাং',
+  switchLanguage: 'বাংলায় দেখুন',
+  changeArea: 'Your area: {{area}}. Change',
+  allServices: 'All services',
+  emergencyTitle: 'Emergency help',
+  emergencyHint: 'Police, fire service, ambulance',
+  upcomingEvents: 'Upcoming events',
+  categoriesFailed: 'Connect to the internet once to download the services.',
+  eventTypes: { cinema: 'Cinema', event: 'Event', concert: 'Concert' },
+};
+
+export const services = {
+  title: 'All services',
+  features: 'In the district',
+  otherCategories: 'More services',
+  seeAllOf: 'See all: {{name}}',
+  bookmarks: 'Saved',
+  noBookmarks: 'Nothing saved yet',
+  noBookmarksHint:
+    'Tap the bookmark on a listing to keep it here, even offline.',
+  browse: 'Browse services',
+};
+
+export const category = {
+  nearMe: 'Near me',
+  openNow: 'Open now',
+  openToday: 'Open today',
+  sitsToday: 'Available today',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count}} results',
+  doctorCount_one: '{{count}} doctor',
+  doctorCount_other: '{{count}} doctors',
+  empty: 'Nothing listed here yet',
+  emptyHint: 'New listings appear as soon as they are approved.',
+  noMatches: 'Nothing matches these filters',
+  noMatchesHint: 'Remove a filter or choose another area.',
+  clearFilters: 'Clear filters',
+  removed: 'This category has been removed',
+  price: 'Price',
+  minPrice: 'Lowest price',
+  maxPrice: 'Highest price',
+  applyPrice: 'Show results',
+  priceOrderError: 'The highest price cannot be below the lowest.',
+  priceFrom: 'From {{price}}',
+  priceUpTo: 'Up to {{price}}',
+  sort: 'Sort',
+  defaultSort: 'Nearest or by area',
+  priceOrders: {
+    ascending: 'Lowest price first',
+    descending: 'Highest price first',
+  },
+  offerType: 'Sale or rent',
+  minBedrooms: '{{count}}+ bedrooms',
+};
+
+export const emergency = {
+  title: 'Emergency',
+  callNumber: 'Call {{number}}',
+  callNumberHint: 'Police, fire and ambulance. Free, 24 hours.',
+  types: {
+    police: 'Police',
+    fire: 'Fire',
+    ambulance: 'Ambulance',
+    hospital: 'Hospital',
+    admin: 'Administration',
+    other: 'Other',
+  },
+  nearestFirst: 'Nearest first',
+  byArea: 'By area',
+  moreContacts: 'More contacts',
+  forHire: 'Ambulances for hire',
+  helplines: 'National helplines',
+  contactsFailed:
+    'Local numbers have not been downloaded yet. The national helplines work without internet.',
+  shareLocation: 'Share my location',
+  locationMessage: 'I need help. I am here: {{url}}',
+  locationFailed:
+    'Your location was not found. Switch on location and allow Mohona to use it.',
+};

@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next';
+import { AppError } from '../domain/callables/AppError';
+import { getArea, type AreaId } from '../domain/geo/areas';
+import {
+  getLocalizedName,
+  getLocalizedText,
+  type Language,
+  type NamedRecord,
+} from '../domain/text/language';
+import { createNumberFormats } from './numberFormats';
+import { createTimeFormats } from './timeFormats';
+
+/** Joins the non-empty `parts` of a detail line. */
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns `t` and every function that turns a stored value into text in `language`. */
+export function createFormatter(t: TFunction, language: Language) {
+  function formatError(error: unknown): string {
+    const defaultValue = t('errors.common.unexpected');
+    // `defaultValue` covers a code that was added to the server after this release.
+    return error instanceof AppError
+      ? t(`errors.${error.code}`, { ...error.params, defaultValue })
+      : defaultValue;
+  }
+
+  return {
+    t,
+    language,
+    ...createNumberFormats(t, language),
+    ...createTimeFormats(t, language),
+    formatName: (record: NamedRecord) => getLocalizedName(record, language),
+    formatText: (text: string, englishText: string | null) =>
+      getLocalizedText(text, englishText, language),
+    formatArea: (areaId: AreaId | null) =>
+      areaId
+        ? getLocalizedName(getArea(areaId), language)
+        : t('common.districtWide'),
+    formatError,
+  };
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
