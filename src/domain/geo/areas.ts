@@ -7,6 +7,8 @@ export type AreaId = Area['id'];
 
 export const AREAS: readonly Area[] = district.areas;
 
+export const HEADQUARTERS_AREA_ID: AreaId = district.headquartersAreaId;
+
 export const areaIdSchema = z.enum(AREAS.map(area => area.id));
 
 const areasById = Object.fromEntries(

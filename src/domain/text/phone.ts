@@ -30,10 +30,10 @@ const normalizedPhoneSchema = z.string().max(40).overwrite(normalizePhone);
 
 /** A user's or listing's number: 11 digits starting with 01. */
 export const mobilePhoneSchema = normalizedPhoneSchema.refine(isMobilePhone, {
-  params: { rule: 'mobilePhone' },
+  params: { messageKey: 'validation.mobilePhone' },
 });
 
 /** An emergency or administration number: a mobile, a landline or a short code. */
 export const contactPhoneSchema = normalizedPhoneSchema.refine(isContactPhone, {
-  params: { rule: 'contactPhone' },
+  params: { messageKey: 'validation.contactPhone' },
 });

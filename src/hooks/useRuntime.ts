@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+import type { Runtime } from '../stores/runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+/** Returns this app instance's Firebase clients and stores. */
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime requires a RuntimeContext provider');
+  }
+  return runtime;
+}

@@ -1,0 +1,22 @@
+import { IconButton } from '../../components/IconButton';
+import { useExternalActions } from '../../hooks/useExternalActions';
+import { useFormatter } from '../../i18n/useFormatter';
+
+interface CallButtonProps {
+  name: string;
+  phone: string;
+  tone?: 'green' | 'red';
+}
+
+export function CallButton({ name, phone, tone = 'green' }: CallButtonProps) {
+  const { t } = useFormatter();
+  const { callPhone } = useExternalActions();
+  return (
+    <IconButton
+      icon="call"
+      label={t('common.call.label', { name })}
+      appearance={tone}
+      onPress={() => callPhone(phone)}
+    />
+  );
+}

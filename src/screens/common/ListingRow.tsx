@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconText } from '../../components/IconText';
+import { SummaryRow } from '../../components/SummaryRow';
+import { tones } from '../../config/theme';
+import type { ListingSummary } from '../../domain/listingIndex/summary';
+import { getCategoryAppearance, useCategory } from '../../hooks/useDirectory';
+import { useNow } from '../../hooks/useNow';
+import { joinDetails } from '../../i18n/formatter';
+import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { CallButton } from './CallButton';
+import { describeAvailability, formatListingPrice } from './listingText';
+import { Thumbnail } from './Photo';
+import { useLocationText } from '../../hooks/useLocation';
+
+function AvailabilityAndPrice({ summary }: { summary: ListingSummary }) {
+  const formatter = useFormatter();
+  const availability = describeAvailability(summary, useNow(), formatter);
+  const price = formatListingPrice(summary, formatter);
+  if (!availability && !price) {
+    return null;
+  }
+  return (
+    <AppText variant="captionStrong">
+      {availability && (
+        <AppText
+          variant="captionStrong"
+          style={{ color: tones[availability.tone].foreground }}
+        >
+          {availability.label}
+        </AppText>
+      )}
+      {availability && price && ' · '}
+      {price}
+    </AppText>
+  );
+}
+
+interface ListingRowProps {
+  summary: ListingSummary;
+  /** One detail line instead of three, for lists that mix categories. */
+  isCompact?: boolean;
+  /** Called before the listing opens. */
+  onOpen?(): void;
+}
+
+export const ListingRow = memo(function ListingRowContent({
+  summary,
+  isCompact,
+  onOpen,
+}: ListingRowProps) {
+  const { t, formatName } = useFormatter();
+  const navigation = useAppNavigation();
+  const category = useCategory(summary.categoryId);
+  const locationText = useLocationText(summary);
+  const categoryName = category && formatName(category);
+  const { speciality, designation, offerType, jobType } = summary.attrs;
+
+  function openListing() {
+    onOpen?.();
+    navigation.navigate('ListingDetail', { listingId: summary.id });
+  }
+
+  return (
+    <Card>
+      <SummaryRow
+        leading={
+          <Thumbnail
+            {...getCategoryAppearance(category)}
+            photoId={summary.coverPhotoId}
+            size={isCompact ? 48 : 64}
+          />
+        }
+        title={summary.title}
+        subtitle={
+          isCompact ? joinDetails(categoryName, locationText) : undefined
+        }
+        trailing={<CallButton name={summary.title} phone={summary.phone} />}
+        onPress={openListing}
+      >
+        {!isCompact && (
+          <>
+            <AppText variant="small" color="textSecondary">
+              {joinDetails(
+                speciality || designation || categoryName,
+                offerType && t(`listing.offerTypes.${offerType}`),
+                jobType && t(`listing.jobTypes.${jobType}`),
+              )}
+            </AppText>
+            <IconText
+              icon="location-outline"
+              text={locationText}
+              variant="caption"
+              color="textCaption"
+            />
+            <AvailabilityAndPrice summary={summary} />
+          </>
+        )}
+      </SummaryRow>
+    </Card>
+  );
+});

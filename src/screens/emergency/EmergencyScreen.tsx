@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { CardList } from '../../components/CardList';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SkeletonCard } from '../../components/SkeletonList';
+import {
+  CONTACT_TYPES,
+  type ContactType,
+} from '../../domain/contacts/emergencyContact';
+import { useReferenceData } from '../../hooks/useDirectory';
+import { useFormatter } from '../../i18n/useFormatter';
+import { ContactRow, PhoneRow } from '../common/ContactRow';
+import { ListingRow } from '../common/ListingRow';
+import { LocationPrompt } from '../common/LocationPrompt';
+import { LastUpdated, OfflineBanner } from '../common/OfflineBanner';
+import { EmergencyCallCard } from './EmergencyCallCard';
+import { ShareLocationButton } from './ShareLocationButton';
+import { useEmergencyRows, type EmergencyRow } from './useEmergencyRows';
+
+export function EmergencyScreen() {
+  const { t } = useFormatter();
+  const { data, error, cachedAt, refetch } =
+    useReferenceData('emergencyContacts');
+  const [contactType, setContactType] = useState<ContactType | null>(null);
+  const rows = useEmergencyRows(contactType);
+
+  function renderRow(row: EmergencyRow) {
+    switch (row.type) {
+      case 'heading':
+        return <SectionHeader title={t(`emergency.${row.id}`)} />;
+      case 'contact':
+        return <ContactRow contact={row.contact} />;
+      case 'helpline':
+        return <PhoneRow contact={row.helpline} />;
+      case 'listing':
+        return <ListingRow summary={row.summary} isCompact />;
+      case 'shareLocation':
+        return <ShareLocationButton />;
+    }
+  }
+
+  return (
+    <Screen
+      title={t('emergency.title')}
+      banner={<OfflineBanner cachedAt={cachedAt} />}
+    >
+      <CardList
+        items={rows}
+        getKey={row => `${row.type}:${row.id}`}
+        getItemType={row => row.type}
+        renderItem={renderRow}
+        header={
+          <>
+            <EmergencyCallCard />
+            <ChipRow isInsideGutters>
+              {[null, ...CONTACT_TYPES].map(type => (
+                <Chip
+                  key={String(type)}
+                  label={type ? t(`emergency.types.${type}`) : t('common.all')}
+                  isSelected={type === contactType}
+                  onPress={() => setContactType(type)}
+                />
+              ))}
+            </ChipRow>
+            {!!data?.length && <LocationPrompt />}
+            {!data && !error && <SkeletonCard />}
+            {!data && error && (
+              <Notice
+                icon="cloud-offline-outline"
+                message={t('emergency.contactsFailed')}
+                action={{ label: t('common.retry'), onPress: refetch }}
+              />
+            )}
+          </>
+        }
+        footer={<LastUpdated cachedAt={cachedAt} />}
+        onRefresh={refetch}
+      />
+    </Screen>
+  );
+}

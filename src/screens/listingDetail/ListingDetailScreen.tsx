@@ -1,0 +1,107 @@
+import { useMemo } from 'react';
+import { AsyncContent } from '../../components/AsyncContent';
+import { EmptyState } from '../../components/EmptyState';
+import { FactGrid } from '../../components/FactGrid';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SkeletonCard } from '../../components/SkeletonList';
+import { createListingSummary } from '../../domain/listingIndex/summary';
+import {
+  getCategoryAppearance,
+  useCategory,
+  useListingIndex,
+} from '../../hooks/useDirectory';
+import { useListing } from '../../hooks/useListing';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { ScreenProps } from '../../navigation/types';
+import { DetailScreen } from '../common/DetailScreen';
+import { ListingBody } from '../common/ListingBody';
+import { getHoursFacts } from '../common/listingFacts';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { BookmarkButton } from './BookmarkButton';
+import { ListingActions } from './ListingActions';
+import { ListingFooter } from './ListingFooter';
+import { ListingHeading } from './ListingHeading';
+
+/** Opens from the cached summary, and adds the rest once the listing document has loaded. */
+export function ListingDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ListingDetail'>) {
+  const { listingId } = route.params;
+  const formatter = useFormatter();
+  const { t, formatPhone } = formatter;
+  const listingIndex = useListingIndex();
+  const listingQuery = useListing(listingId);
+  const listing = listingQuery.data;
+  const summary = useMemo(
+    () =>
+      listing
+        ? createListingSummary(listing)
+        : listingIndex.data?.find(({ id }) => id === listingId),
+    [listing, listingIndex.data, listingId],
+  );
+  const category = useCategory(summary?.categoryId);
+
+  if (!summary || listing === null) {
+    return (
+      <Screen title={t('common.appName')} banner={<OfflineBanner />}>
+        <AsyncContent state={listingQuery}>
+          {() => (
+            <EmptyState
+              icon="eye-off"
+              title={t('listing.unavailable')}
+              message={t('listing.unavailableHint')}
+              action={{
+                label: t('services.browse'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
+              }}
+            />
+          )}
+        </AsyncContent>
+      </Screen>
+    );
+  }
+
+  const coverPhotoIds = summary.coverPhotoId ? [summary.coverPhotoId] : [];
+  return (
+    <DetailScreen
+      {...getCategoryAppearance(category)}
+      photoIds={listing?.photos ?? coverPhotoIds}
+      headerActions={<BookmarkButton listingId={listingId} />}
+      banner={<OfflineBanner cachedAt={listingIndex.cachedAt} />}
+      footer={<ListingFooter summary={summary} listing={listing} />}
+      onRefresh={listingQuery.refetch}
+    >
+      <ListingHeading summary={summary} />
+      <ListingActions summary={summary} listing={listing} />
+      {listing ? (
+        <ListingBody listing={listing} />
+      ) : (
+        <>
+          <FactGrid
+            facts={[
+              {
+                label: t('listing.fields.phone'),
+                value: formatPhone(summary.phone),
+              },
+              ...getHoursFacts(summary.openIntervals, formatter),
+            ]}
+          />
+          {listingQuery.isError ? (
+            <Notice
+              icon="cloud-offline-outline"
+              message={t('listing.detailsFailed')}
+              action={{
+                label: t('common.retry'),
+                onPress: listingQuery.refetch,
+              }}
+            />
+          ) : (
+            <SkeletonCard />
+          )}
+        </>
+      )}
+    </DetailScreen>
+  );
+}
