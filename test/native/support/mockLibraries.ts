@@ -1,5 +1,14 @@
 /** Replaces each library that has native code, with its own mock where it publishes one. */
+import { NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// The date picker looks these up on import. Its Jest helpers replace the calls to them.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
