@@ -1,3 +1,5 @@
+const nativeConfig = require('./test/native/jest.config');
+
 // Far from Asia/Dhaka, so that any use of the device's time zone fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
@@ -16,6 +18,24 @@ const emulatorSetup = {
   setupFiles: ['<rootDir>/dev/emulators/environment.ts'],
 };
 
+const acceptanceProject = {
+  displayName: 'acceptance',
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/acceptance'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testEnvironment: '<rootDir>/test/jest/acceptanceEnvironment.js',
+  resolver: '<rootDir>/test/jest/acceptanceResolver.js',
+  transform: {
+    '/test/fixtures/.+\\.ts$': '<rootDir>/test/jest/fixtureTransformer.js',
+    '\\.[jt]sx?$': 'babel-jest',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|standard-navigation))',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest/acceptanceSetup.ts'],
+};
+
 module.exports = {
   // The test files share one set of emulators, so they run one at a time.
   maxWorkers: 1,
@@ -28,5 +48,8 @@ module.exports = {
       ...emulatorSetup,
       setupFilesAfterEnv: ['<rootDir>/test/jest/functionsSetup.ts'],
     }),
+    acceptanceProject,
+    createNodeProject('preview', emulatorSetup),
+    ...nativeConfig.projects,
   ],
 };

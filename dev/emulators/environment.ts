@@ -22,6 +22,8 @@ Object.assign(process.env, DEV_SECRETS, {
   // Without a limit, the emulator starts one process per concurrent call.
   FUNCTIONS_EMULATOR_PARALLEL: '4',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The optimising JIT costs the Firestore emulator more CPU than it saves on two cores.
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
   SMTP_HOST: EMULATOR_HOST,
   SMTP_PORT: String(ports.smsGateway),
   SMTP_REQUIRE_TLS: 'false',

@@ -1,12 +1,7 @@
 import { auth, db } from '../../functions/src/core/admin';
 import type { User } from '../../src/domain/accounts/user';
 import { toDocumentData } from '../../src/domain/documents/timestamps';
-
-export const SAMPLE_PASSWORD = 'mohona-dev';
-
-export function getSampleEmail(uid: string): string {
-  return `${uid.replace(/^sample-/, '')}@mohona.test`;
-}
+import { getSampleEmail, SAMPLE_PASSWORD } from './logins';
 
 /** Creates what a sign-up leaves behind: the Auth user, the user document and the phone index. */
 export async function createAccount(

@@ -7,6 +7,7 @@ import {
   type Language,
   type NamedRecord,
 } from '../domain/text/language';
+import { createI18n } from './createI18n';
 import { createNumberFormats } from './numberFormats';
 import { createTimeFormats } from './timeFormats';
 
@@ -44,3 +45,8 @@ export function createFormatter(t: TFunction, language: Language) {
 }
 
 export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Returns a formatter for code outside React, such as the text of an SMS. */
+export function createLanguageFormatter(language: Language): Formatter {
+  return createFormatter(createI18n(language).t, language);
+}

@@ -15,6 +15,8 @@ import { createDialogStore } from './dialogStore';
 import { createDirectoryStore } from './directoryStore';
 import { createLocationStore } from './locationStore';
 import { createPreferencesStore } from './preferencesStore';
+import { createSessionStore, startSession } from './sessionStore';
+import { createStoredValuesStore } from './storedValuesStore';
 
 const CLOCK_TICK_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -32,6 +34,8 @@ export function createRuntime(
     connection,
     location: createLocationStore(adapters.location, preferences),
     directory: createDirectoryStore(clients, adapters, connection),
+    session: createSessionStore(),
+    storedValues: createStoredValuesStore(adapters),
     dialogs: createDialogStore(),
     time: createStore(() => ({ now: adapters.clock.now() })),
     i18n: createI18n(preferences.getState().language),
@@ -55,10 +59,14 @@ export type Runtime = ReturnType<typeof createRuntime>;
 /** Resolves once the first screen can render. It waits for neither the cache nor the network. */
 export async function restoreRuntime({
   preferences,
+  storedValues,
   directory,
   i18n,
 }: Runtime): Promise<void> {
-  await preferences.persist.rehydrate();
+  await Promise.all([
+    preferences.persist.rehydrate(),
+    storedValues.persist.rehydrate(),
+  ]);
   await i18n.changeLanguage(preferences.getState().language);
   void directory.restore();
 }
@@ -106,6 +114,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     ),
     subscribeInForeground(connection, directory.startSync),
     subscribeInForeground(connection, startClock),
+    startSession(runtime),
   ];
   const appStateSubscription = AppState.addEventListener('change', appState =>
     connection.setState({ isForeground: appState !== 'background' }),

@@ -1,10 +1,9 @@
-import type { AreaId } from '../geo/areas';
-import type { Language } from '../text/language';
+import { z } from 'zod';
+import { areaIdSchema } from '../geo/areas';
+import { LANGUAGES } from '../text/language';
 
 export const ROLES = ['resident', 'moderator', 'support'] as const;
 export type Role = (typeof ROLES)[number];
-
-export type AccountState = 'active' | 'suspended' | 'deleting';
 
 export const NOTIFICATION_TOPICS = [
   'bookings',
@@ -16,18 +15,20 @@ export const NOTIFICATION_TOPICS = [
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
 /** The document `users/{id}`. `id` and `authId` are both the Firebase uid. */
-export interface User {
-  id: string;
-  authId: string;
-  name: string;
+export const userSchema = z.object({
+  id: z.string(),
+  authId: z.string(),
+  name: z.string(),
   /** Null until a code has confirmed a number. */
-  phone: string | null;
-  area: AreaId;
-  language: Language;
-  mutedTopics: NotificationTopic[];
-  role: Role;
-  accountState: AccountState;
-  termsAcceptedAt: number;
-  createdAt: number;
-  deletionRequestedAt: number | null;
-}
+  phone: z.string().nullable(),
+  area: areaIdSchema,
+  language: z.enum(LANGUAGES),
+  mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)),
+  role: z.enum(ROLES),
+  accountState: z.enum(['active', 'suspended', 'deleting']),
+  termsAcceptedAt: z.number(),
+  createdAt: z.number(),
+  deletionRequestedAt: z.number().nullable(),
+});
+
+export type User = z.infer<typeof userSchema>;

@@ -78,13 +78,11 @@ export function useEmergencyRows(
       ...createSection('moreContacts', otherContacts.map(createContactRow)),
       ...createSection(
         'helplines',
-        district.helplines
-          .filter(hasSelectedType)
-          .map(helpline => ({
-            type: 'helpline',
-            id: helpline.phone,
-            helpline,
-          })),
+        district.helplines.filter(hasSelectedType).map(helpline => ({
+          type: 'helpline',
+          id: helpline.phone,
+          helpline,
+        })),
       ),
     ];
   }, [allContacts, summaries, contactType, ordering]);

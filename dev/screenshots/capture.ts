@@ -1,0 +1,82 @@
+/** `npm run screenshots`: writes every scene to screenshots/. See docs/development.md for the options. */
+import { ports } from '../emulators/environment';
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { LANGUAGES } from '../../src/domain/text/language';
+import { launchEmulators } from '../emulators/launch';
+import { resetEmulators } from '../emulators/reset';
+import { startPreviewServer } from '../preview/server';
+import { registerCleanup, runCommand } from '../processes/lifecycle';
+import { assertPortsFree } from '../processes/prerequisites';
+import { loadSampleDistrict } from '../sample';
+import { startSmsGateway } from '../smsGateway';
+import { findAccessibilityViolations } from './accessibility';
+import { launchBrowser } from './browser';
+import { loadScenes } from './loadScenes';
+import { downloadCacheItems, openScene, type Viewport } from './openScene';
+
+const { values: options, positionals: namePrefixes } = parseArgs({
+  allowPositionals: true,
+  options: {
+    language: { type: 'string', multiple: true, default: [...LANGUAGES] },
+    width: { type: 'string', multiple: true, default: ['390'] },
+    'text-scale': { type: 'string', default: '1' },
+    'reuse-emulators': { type: 'boolean', default: false },
+    axe: { type: 'boolean', default: false },
+  },
+});
+
+const viewports = options.language.flatMap(language =>
+  options.width.map((width): Viewport => ({
+    language: z.enum(LANGUAGES).parse(language),
+    width: Number(width),
+    textScale: Number(options['text-scale']),
+  })),
+);
+
+function getOutputDirectory({ language, width, textScale }: Viewport): string {
+  return `screenshots/${language}-${width}${textScale === 1 ? '' : `-x${textScale}`}`;
+}
+
+runCommand(async () => {
+  const scenes = loadScenes().filter(
+    ({ name }) =>
+      namePrefixes.length === 0 ||
+      namePrefixes.some(prefix => name.startsWith(prefix)),
+  );
+  await assertPortsFree({
+    preview: ports.preview,
+    smsGateway: ports.smsGateway,
+  });
+  const browser = await launchBrowser();
+  registerCleanup(() => browser.close());
+  await (options['reuse-emulators'] ? resetEmulators() : launchEmulators());
+  await Promise.all([
+    startSmsGateway(),
+    loadSampleDistrict(),
+    startPreviewServer(),
+  ]);
+  const cacheItems = await downloadCacheItems(browser);
+
+  let problemCount = 0;
+  for (const viewport of viewports) {
+    for (const scene of scenes) {
+      const { page, errors } = await openScene(
+        browser,
+        scene,
+        viewport,
+        cacheItems,
+      );
+      const outputPath = `${getOutputDirectory(viewport)}/${scene.name}.png`;
+      await page.screenshot({ path: outputPath });
+      const problems = [
+        ...errors,
+        ...(options.axe ? await findAccessibilityViolations(page) : []),
+      ];
+      await page.context().close();
+      console.log([outputPath, ...problems].join('\n  '));
+      problemCount += problems.length;
+    }
+  }
+  return problemCount > 0 ? 1 : 0;
+});

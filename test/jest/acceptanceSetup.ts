@@ -1,0 +1,44 @@
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
+import XMLHttpRequest from 'xhr2';
+import { resetEmulators } from '../fixtures/emulators';
+import { closeAllApps } from '../support/renderApp';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout, so each list gets a viewport that is tall enough for 40 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 4000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+Object.assign(globalThis, { XMLHttpRequest });
+
+// Hermes lacks these constructors.
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Locale',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
+configure({ asyncUtilTimeout: 30_000 });
+setLogLevel('silent');
+
+beforeEach(() => {
+  // Firestore listeners update the app at any time, so React must not expect `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  return resetEmulators();
+});
+
+afterEach(closeAllApps);

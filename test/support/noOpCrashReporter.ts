@@ -1,0 +1,3 @@
+import type { CrashReporter } from '../../src/platform/types';
+
+export const noOpCrashReporter: CrashReporter = { recordError() {} };
