@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { EMULATOR_PROJECT_ID } from '../emulators/settings';
-import { getSampleEmail, SAMPLE_PASSWORD } from '../sample/createAccount';
+import { getSampleEmail, SAMPLE_PASSWORD } from '../sample/logins';
 import { findBundleViolations, type Bundle } from './findBundleViolations';
 import { runNode, type NativePlatform } from './runNode';
 
