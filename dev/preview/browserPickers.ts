@@ -3,7 +3,7 @@ import type { DatePickerAdapter, PhotoAdapter } from '../../src/platform/types';
 const MAX_PHOTO_EDGE_PIXELS = 1600;
 
 function showInputDialog(
-  attributes: Partial<HTMLInputElement>,
+  attributes: Record<string, string>,
 ): Promise<string | null> {
   const dialog = document.body.appendChild(document.createElement('dialog'));
   const form = dialog.appendChild(

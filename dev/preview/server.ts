@@ -18,7 +18,9 @@ const config: InlineConfig = {
   build: {
     outDir: path.resolve(`.cache/preview-${portOffset}`),
     emptyOutDir: true,
-    sourcemap: true,
+    minify: false,
+    // The icon library requires this only when Expo's runtime is present, which it never is here.
+    rolldownOptions: { external: ['expo-font'] },
   },
   preview: { host: EMULATOR_HOST, port: ports.preview, strictPort: true },
 };

@@ -2,6 +2,7 @@
 import { ports } from '../emulators/environment';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { readUser } from '../../functions/src/core/access';
 import { LANGUAGES } from '../../src/domain/text/language';
 import { launchEmulators } from '../emulators/launch';
 import { resetEmulators } from '../emulators/reset';
@@ -38,6 +39,13 @@ function getOutputDirectory({ language, width, textScale }: Viewport): string {
   return `screenshots/${language}-${width}${textScale === 1 ? '' : `-x${textScale}`}`;
 }
 
+async function ensureSampleDistrict(): Promise<void> {
+  if (!(await readUser('sample-resident'))) {
+    await resetEmulators();
+    await loadSampleDistrict();
+  }
+}
+
 runCommand(async () => {
   const scenes = loadScenes().filter(
     ({ name }) =>
@@ -50,10 +58,12 @@ runCommand(async () => {
   });
   const browser = await launchBrowser();
   registerCleanup(() => browser.close());
-  await (options['reuse-emulators'] ? resetEmulators() : launchEmulators());
+  if (!options['reuse-emulators']) {
+    await launchEmulators();
+  }
   await Promise.all([
     startSmsGateway(),
-    loadSampleDistrict(),
+    ensureSampleDistrict(),
     startPreviewServer(),
   ]);
   const cacheItems = await downloadCacheItems(browser);

@@ -1,4 +1,3 @@
-import { act } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import type { TestApp } from './renderApp';
@@ -24,5 +23,5 @@ export function getCallTargets(app: TestApp): string[] {
 /** Pulls the topmost list and waits until the refresh has ended. */
 export async function pullToRefresh(app: TestApp): Promise<void> {
   const { onRefresh } = app.UNSAFE_getAllByType(RefreshControl).at(-1)!.props;
-  await act(() => onRefresh());
+  await onRefresh();
 }
