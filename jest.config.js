@@ -39,6 +39,7 @@ const acceptanceProject = {
 module.exports = {
   // The test files share one set of emulators, so they run one at a time.
   maxWorkers: 1,
+  globalSetup: './scripts/buildRules.js',
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
   projects: [

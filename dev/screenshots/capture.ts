@@ -47,6 +47,7 @@ async function ensureSampleDistrict(): Promise<void> {
 }
 
 runCommand(async () => {
+  require('../../scripts/buildRules')();
   const scenes = loadScenes().filter(
     ({ name }) =>
       namePrefixes.length === 0 ||

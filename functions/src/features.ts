@@ -1,9 +1,9 @@
-import type { ServerFeature } from './core/feature';
-import { listingIndexFeature } from './listingIndex/feature';
-import { photosFeature } from './photos/feature';
+import { dataFeatures } from './dataFeatures';
+import { deletionFeature } from './deletion/feature';
+import { suspensionFeature } from './suspension/feature';
 
-/** In the order in which their maintenance steps run. */
-const features: ServerFeature[] = [photosFeature, listingIndexFeature];
+/** Deletion and suspension run the account hooks of `dataFeatures`, so they are listed apart. */
+const features = [...dataFeatures, suspensionFeature, deletionFeature];
 
 export const callables = features.flatMap(feature => feature.callables ?? []);
 

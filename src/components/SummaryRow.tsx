@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../config/theme';
+import { colors, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
@@ -13,6 +14,7 @@ interface SummaryRowProps {
   children?: ReactNode;
   /** Outside the pressable part, so that a screen reader reaches a button placed here. */
   trailing?: ReactNode;
+  hasChevron?: boolean;
   onPress?(): void;
 }
 
@@ -23,6 +25,7 @@ export function SummaryRow({
   subtitle,
   children,
   trailing,
+  hasChevron,
   onPress,
 }: SummaryRowProps) {
   const content = (
@@ -37,6 +40,9 @@ export function SummaryRow({
         )}
         {children}
       </Column>
+      {hasChevron && (
+        <Icon name="chevron-forward" size={18} color={colors.textCaption} />
+      )}
     </>
   );
   return (

@@ -5,7 +5,9 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { colors, sizes } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
 import { usePlatformAdapters } from '../platform/PlatformContext';
+import { BookingReminders } from '../screens/bookings/BookingReminders';
 import { DialogHost } from '../screens/common/DialogHost';
+import { LocalNotifications } from '../screens/notifications/LocalNotifications';
 import { RootNavigator } from './RootNavigator';
 
 /** Centres the app at a readable width and contains rendering errors. */
@@ -29,6 +31,8 @@ export function AppFrame() {
         >
           <RootNavigator />
           <DialogHost />
+          <LocalNotifications />
+          <BookingReminders />
           <datePicker.Host />
         </ErrorBoundary>
       </View>

@@ -4,7 +4,13 @@ import type { NotificationAdapter } from '../platform/types';
 import { routes } from './routes';
 import type { RootStackParamList } from './types';
 
-const TAB_LINKS = { Home: '', Services: 'services', Emergency: 'emergency' };
+const TAB_LINKS = {
+  Home: '',
+  Services: 'services',
+  Emergency: 'emergency',
+  Activity: 'activity',
+  Profile: 'profile',
+};
 
 /** Opens `mohona://` links from other apps and from local notifications, above the tabs. */
 export function createLinking(

@@ -2,7 +2,8 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const { register } = require('tsx/cjs/api');
 
 const nodeLoader = register({ namespace: 'fixtures' });
-const requireFixture = modulePath => nodeLoader.require(modulePath, module.filename);
+const requireFixture = modulePath =>
+  nodeLoader.require(modulePath, module.filename);
 
 requireFixture('../../dev/emulators/environment.ts');
 

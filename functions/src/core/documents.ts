@@ -58,3 +58,12 @@ export async function* readPages(
     page = await pageQuery.startAfter(page.docs.at(-1)).get();
   }
 }
+
+/** Deletes every result of `query`, one page per batch. */
+export async function deleteDocuments(query: Query): Promise<void> {
+  for await (const page of readPages(query)) {
+    const batch = query.firestore.batch();
+    page.forEach(document => batch.delete(document.ref));
+    await batch.commit();
+  }
+}

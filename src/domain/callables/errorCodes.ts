@@ -1,3 +1,16 @@
+import type { AccountsErrorCode } from '../accounts/errorCodes';
+import type { BloodErrorCode } from '../blood/errorCodes';
+import type { BookingsErrorCode } from '../bookings/errorCodes';
+import type { ClaimsErrorCode } from '../claims/errorCodes';
+import type { ContentErrorCode } from '../content/errorCodes';
+import type { DeletionErrorCode } from '../deletion/errorCodes';
+import type { MatrimonyErrorCode } from '../matrimony/errorCodes';
+import type { MessagesErrorCode } from '../messages/errorCodes';
+import type { ModerationErrorCode } from '../moderation/errorCodes';
+import type { NotificationsErrorCode } from '../notifications/errorCodes';
+import type { PostingErrorCode } from '../posting/errorCodes';
+import type { SchedulesErrorCode } from '../schedules/errorCodes';
+
 type CommonErrorCode =
   | 'common.network'
   | 'common.unexpected'
@@ -15,4 +28,17 @@ type CommonErrorCode =
   | 'common.photoTooLarge';
 
 /** The app shows code `c` as the translation `errors.c`. */
-export type ErrorCode = CommonErrorCode;
+export type ErrorCode =
+  | CommonErrorCode
+  | AccountsErrorCode
+  | DeletionErrorCode
+  | ClaimsErrorCode
+  | PostingErrorCode
+  | ModerationErrorCode
+  | BookingsErrorCode
+  | SchedulesErrorCode
+  | NotificationsErrorCode
+  | BloodErrorCode
+  | MatrimonyErrorCode
+  | MessagesErrorCode
+  | ContentErrorCode;

@@ -70,5 +70,6 @@ export const common: typeof english = {
     message: 'আপনার সেভ করা তথ্য ঠিক আছে। আবার চেষ্টা করুন।',
   },
   signIn: 'সাইন ইন করুন',
+  signedOut: 'আগে সাইন ইন করুন',
   notNow: 'এখন না',
 };

@@ -14,6 +14,10 @@ export const home: typeof english.home = {
   switchLanguage: 'Switch to English',
   changeArea: 'আপনার এলাকা: {{area}}। বদলান',
   allServices: 'সব সেবা',
+  post: 'পোস্ট দিন',
+  postHint: 'দোকান, সেবা, বাসা বা চাকরি। কোনো খরচ নেই।',
+  support: 'মোহনা সহায়তা',
+  supportHint: 'দিনে-রাতে যেকোনো সময় আমাদের লিখুন।',
   emergencyTitle: 'জরুরি সাহায্য',
   emergencyHint: 'পুলিশ, ফায়ার সার্ভিস, অ্যাম্বুলেন্স',
   upcomingEvents: 'আসন্ন অনুষ্ঠান',
@@ -84,4 +88,23 @@ export const emergency: typeof english.emergency = {
   shareLocation: 'আমার লোকেশন পাঠান',
   locationMessage: 'আমার সাহায্য দরকার। আমি এখানে আছি: {{url}}',
   locationFailed: 'আপনার লোকেশন পাওয়া যায়নি। লোকেশন চালু করে মোহনাকে অনুমতি দিন।',
+};
+
+export const features: typeof english.features = {
+  blood: 'রক্ত',
+  schedules: 'সময়সূচি',
+  matrimony: 'পাত্র-পাত্রী',
+  places: 'দর্শনীয় স্থান',
+  events: 'অনুষ্ঠান',
+  administration: 'প্রশাসন',
+  support: 'সহায়তা',
+  bookmarks: 'সেভ করা',
+};
+
+export const activity: typeof english.activity = {
+  bookings: 'আমার বুকিং',
+  inbox: 'ইনবক্স',
+  messages: 'বার্তা',
+  offline: 'বুকিং ও বার্তার জন্য সংযোগ লাগবে।',
+  signInHint: 'আপনার বুকিং, গ্রাহকের অনুরোধ ও বার্তা এখানে দেখতে পাবেন।',
 };

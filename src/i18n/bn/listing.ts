@@ -2,6 +2,12 @@ import type { listing as english } from '../en/listing';
 
 export const listing: typeof english = {
   about: 'বিবরণ',
+  message: 'বার্তা',
+  report: 'অভিযোগ করুন',
+  requestBooking: 'বুকিংয়ের অনুরোধ',
+  editListing: 'পোস্ট বদলান',
+  claimPrompt: 'এটি কি আপনার? মালিকানা নিলে তথ্য বদলাতে ও বুকিং নিতে পারবেন।',
+  claim: 'মালিকানা নিন',
   rent: 'ভাড়া',
   callNow: 'এখনই কল করুন',
   address: 'ঠিকানা',

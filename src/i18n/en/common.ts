@@ -68,5 +68,6 @@ export const common = {
     message: 'Your saved information is safe. Please try again.',
   },
   signIn: 'Sign in',
+  signedOut: 'Sign in to continue',
   notNow: 'Not now',
 };

@@ -12,6 +12,10 @@ export const home = {
   switchLanguage: 'বাংলায় দেখুন',
   changeArea: 'Your area: {{area}}. Change',
   allServices: 'All services',
+  post: 'Post a listing',
+  postHint: 'Shop, service, house or job. It is free.',
+  support: 'Ask Mohona support',
+  supportHint: 'Write to us at any hour.',
   emergencyTitle: 'Emergency help',
   emergencyHint: 'Police, fire service, ambulance',
   upcomingEvents: 'Upcoming events',
@@ -86,4 +90,24 @@ export const emergency = {
   locationMessage: 'I need help. I am here: {{url}}',
   locationFailed:
     'Your location was not found. Switch on location and allow Mohona to use it.',
+};
+
+export const features = {
+  blood: 'Blood',
+  schedules: 'Schedules',
+  matrimony: 'Matrimony',
+  places: 'Places to visit',
+  events: 'Events',
+  administration: 'Local government',
+  support: 'Support',
+  bookmarks: 'Saved',
+};
+
+export const activity = {
+  bookings: 'My Bookings',
+  inbox: 'Inbox',
+  messages: 'Messages',
+  offline: 'Bookings and messages need a connection.',
+  signInHint:
+    'Your bookings, requests from customers and messages will be here.',
 };

@@ -1,5 +1,11 @@
 export const listing = {
   about: 'About',
+  message: 'Message',
+  report: 'Report',
+  requestBooking: 'Request booking',
+  editListing: 'Edit listing',
+  claimPrompt: 'Is this yours? Claim it to edit it and take bookings.',
+  claim: 'Claim this listing',
   rent: 'Rent',
   callNow: 'Call now',
   address: 'Address',

@@ -17,6 +17,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { PostListingCard } from '../common/PostListingCard';
 import { CategoryFilters } from './CategoryFilters';
 import { CategoryResults, type ResultsView } from './CategoryResults';
 import { DEFAULT_QUERY, useCategoryListings } from './useCategoryListings';
@@ -64,6 +65,13 @@ function CategoryContent({
       {...getCategoryAppearance(selectedCategory)}
       title={t('category.empty')}
       message={t('category.emptyHint')}
+      action={{
+        label: t('home.post'),
+        onPress: () =>
+          navigation.navigate('ListingEditor', {
+            categoryId: selectedCategory.id,
+          }),
+      }}
     />
   );
 
@@ -110,6 +118,7 @@ function CategoryContent({
             summaries={summaries}
             view={view}
             onViewChange={setView}
+            footer={<PostListingCard categoryId={selectedCategory.id} />}
             empty={emptyState}
           />
         )}

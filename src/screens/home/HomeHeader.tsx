@@ -14,6 +14,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AreaSheet } from '../common/AreaSheet';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 const HERO_ASPECT_RATIO = 390 / 220;
 
@@ -81,6 +82,7 @@ export function HomeHeader() {
           <AreaButton />
         </Column>
         <LanguageButton />
+        <NotificationBell />
       </Row>
       <Touchable
         aria-label={t('common.search')}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../components/Layout';
+import { LinkCard } from '../../components/LinkCard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -10,8 +11,10 @@ import { useReferenceData } from '../../hooks/useDirectory';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { EventRow } from '../common/EventRow';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { PostListingCard } from '../common/PostListingCard';
 import { EmergencyButton } from './EmergencyButton';
 import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
@@ -20,6 +23,7 @@ const UPCOMING_EVENT_COUNT = 3;
 
 export function HomeScreen() {
   const { t } = useFormatter();
+  const navigation = useAppNavigation();
   const topInset = useSafeAreaInsets().top;
   const isOnline = useIsOnline();
   const events = useReferenceData('events');
@@ -42,12 +46,28 @@ export function HomeScreen() {
           <EmergencyButton />
           {upcomingEvents.length > 0 && (
             <Column gap="sm">
-              <SectionHeader title={t('home.upcomingEvents')} />
+              <SectionHeader
+                title={t('home.upcomingEvents')}
+                action={{
+                  label: t('common.seeAll'),
+                  onPress: () => navigation.navigate('Events'),
+                }}
+              />
               {upcomingEvents.map(event => (
                 <EventRow key={event.id} event={event} />
               ))}
             </Column>
           )}
+          <Column gap="sm">
+            <PostListingCard />
+            <LinkCard
+              icon="headset"
+              tone="green"
+              title={t('home.support')}
+              subtitle={t('home.supportHint')}
+              onPress={() => navigation.navigate('Support')}
+            />
+          </Column>
         </Column>
       </ScrollContent>
       <View style={[styles.statusBarScrim, { height: topInset }]} />

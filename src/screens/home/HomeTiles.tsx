@@ -4,6 +4,7 @@ import { useReferenceData } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCategoryTile } from '../common/useCategoryTile';
+import { useFeatureTiles, type FeatureKey } from '../common/useFeatureTiles';
 import { Notice } from '../../components/Notice';
 import { SkeletonCard } from '../../components/SkeletonList';
 
@@ -14,6 +15,7 @@ export function HomeTiles() {
   const navigation = useAppNavigation();
   const { data: categories, error, refetch } = useReferenceData('categories');
   const createCategoryTile = useCategoryTile();
+  const featureTiles = useFeatureTiles();
 
   const categoryTiles = getChildCategories(categories ?? [], null)
     .slice(0, CATEGORY_TILE_COUNT)
@@ -26,9 +28,19 @@ export function HomeTiles() {
     onPress: () => navigation.navigate('Tabs', { screen: 'Services' }),
   };
 
+  const getFeatureTiles = (...keys: FeatureKey[]) =>
+    featureTiles.filter(tile => keys.includes(tile.key));
+  const tiles = [
+    ...categoryTiles.slice(0, 2),
+    ...getFeatureTiles('blood', 'schedules'),
+    ...categoryTiles.slice(2),
+    ...getFeatureTiles('matrimony', 'places'),
+    allServicesTile,
+  ];
+
   return (
     <>
-      <TileGrid tiles={[...categoryTiles, allServicesTile]} />
+      <TileGrid tiles={tiles} />
       {!categories && !error && <SkeletonCard />}
       {!categories && error && (
         <Notice

@@ -4,18 +4,26 @@ import { hasCoordinates } from '../../domain/geo/coordinates';
 import { getMapUrl } from '../../domain/geo/regions';
 import type { ListingSummary } from '../../domain/listingIndex/summary';
 import type { Listing } from '../../domain/listings/listing';
+import type { ListingPermissions } from '../../domain/listings/permissions';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export interface ListingProps {
   summary: ListingSummary;
   /** Undefined while the full document is loading or cannot be loaded. */
   listing: Listing | undefined;
+  permissions: ListingPermissions | undefined;
 }
 
-export function ListingActions({ summary, listing }: ListingProps) {
+export function ListingActions({
+  summary,
+  listing,
+  permissions,
+}: ListingProps) {
   const { t, formatArea, formatName } = useFormatter();
   const { callPhone, openDirections, shareText } = useExternalActions();
+  const navigation = useAppNavigation();
   const pin = hasCoordinates(summary)
     ? { lat: summary.lat, lng: summary.lng }
     : null;
@@ -46,6 +54,12 @@ export function ListingActions({ summary, listing }: ListingProps) {
       icon: 'navigate',
       label: t('common.directions'),
       onPress: () => openDirections(pin ?? address),
+    },
+    !!permissions?.canMessage && {
+      icon: 'chatbubble',
+      label: t('listing.message'),
+      onPress: () =>
+        navigation.navigate('Conversation', { listingId: summary.id }),
     },
     {
       icon: 'share-social',

@@ -2,16 +2,19 @@ import { useMemo } from 'react';
 import { AsyncContent } from '../../components/AsyncContent';
 import { EmptyState } from '../../components/EmptyState';
 import { FactGrid } from '../../components/FactGrid';
+import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SkeletonCard } from '../../components/SkeletonList';
 import { createListingSummary } from '../../domain/listingIndex/summary';
+import { getListingPermissions } from '../../domain/listings/permissions';
 import {
   getCategoryAppearance,
   useCategory,
   useListingIndex,
 } from '../../hooks/useDirectory';
 import { useListing } from '../../hooks/useListing';
+import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
@@ -31,6 +34,7 @@ export function ListingDetailScreen({
   const { listingId } = route.params;
   const formatter = useFormatter();
   const { t, formatPhone } = formatter;
+  const { user } = useSession();
   const listingIndex = useListingIndex();
   const listingQuery = useListing(listingId);
   const listing = listingQuery.data;
@@ -63,18 +67,37 @@ export function ListingDetailScreen({
     );
   }
 
+  const permissions = listing && getListingPermissions(listing, user);
   const coverPhotoIds = summary.coverPhotoId ? [summary.coverPhotoId] : [];
   return (
     <DetailScreen
       {...getCategoryAppearance(category)}
       photoIds={listing?.photos ?? coverPhotoIds}
-      headerActions={<BookmarkButton listingId={listingId} />}
+      headerActions={
+        <>
+          <BookmarkButton listingId={listingId} />
+          {permissions?.canReport && (
+            <IconButton
+              icon="flag-outline"
+              label={t('listing.report')}
+              appearance="white"
+              onPress={() =>
+                navigation.navigate('ReportListing', { listingId })
+              }
+            />
+          )}
+        </>
+      }
       banner={<OfflineBanner cachedAt={listingIndex.cachedAt} />}
-      footer={<ListingFooter summary={summary} listing={listing} />}
+      footer={<ListingFooter summary={summary} permissions={permissions} />}
       onRefresh={listingQuery.refetch}
     >
       <ListingHeading summary={summary} />
-      <ListingActions summary={summary} listing={listing} />
+      <ListingActions
+        summary={summary}
+        listing={listing}
+        permissions={permissions}
+      />
       {listing ? (
         <ListingBody listing={listing} />
       ) : (
@@ -101,6 +124,16 @@ export function ListingDetailScreen({
             <SkeletonCard />
           )}
         </>
+      )}
+      {permissions?.canClaim && (
+        <Notice
+          icon="storefront-outline"
+          message={t('listing.claimPrompt')}
+          action={{
+            label: t('listing.claim'),
+            onPress: () => navigation.navigate('ClaimListing', { listingId }),
+          }}
+        />
       )}
     </DetailScreen>
   );

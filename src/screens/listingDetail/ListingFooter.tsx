@@ -5,13 +5,46 @@ import { Row } from '../../components/Layout';
 import { spacing } from '../../config/theme';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatListingPrice } from '../common/listingText';
 import type { ListingProps } from './ListingActions';
 
-export function ListingFooter({ summary }: ListingProps) {
+type FooterProps = Omit<ListingProps, 'listing'>;
+
+function MainButton({ summary, permissions }: FooterProps) {
+  const { t } = useFormatter();
+  const navigation = useAppNavigation();
+  const { callPhone } = useExternalActions();
+  const params = { listingId: summary.id };
+  if (permissions?.canBook) {
+    return (
+      <Button
+        label={t('listing.requestBooking')}
+        onPress={() => navigation.navigate('BookingRequest', params)}
+      />
+    );
+  }
+  if (permissions?.canEdit) {
+    return (
+      <Button
+        icon="create-outline"
+        label={t('listing.editListing')}
+        onPress={() => navigation.navigate('ListingEditor', params)}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="call"
+      label={t('listing.callNow')}
+      onPress={() => callPhone(summary.phone)}
+    />
+  );
+}
+
+export function ListingFooter({ summary, permissions }: FooterProps) {
   const formatter = useFormatter();
   const { t } = formatter;
-  const { callPhone } = useExternalActions();
   const price = formatListingPrice(summary, formatter);
   return (
     <Row wrap style={styles.footer}>
@@ -26,11 +59,7 @@ export function ListingFooter({ summary }: ListingProps) {
         </View>
       )}
       <View style={styles.action}>
-        <Button
-          icon="call"
-          label={t('listing.callNow')}
-          onPress={() => callPhone(summary.phone)}
-        />
+        <MainButton summary={summary} permissions={permissions} />
       </View>
     </Row>
   );

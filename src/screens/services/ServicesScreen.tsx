@@ -74,7 +74,7 @@ export function ServicesScreen() {
       <ScrollContent onRefresh={categories.refetch}>
         <Card>
           <SectionHeader title={t('services.features')} />
-          <TileGrid tiles={Object.values(featureTiles)} />
+          <TileGrid tiles={featureTiles} />
         </Card>
         <AsyncContent state={categories}>
           {data => <CategoryGroups categories={data} />}

@@ -1,0 +1,3 @@
+import type { ServerFeature } from '../core/feature';
+
+export const bloodFeature: ServerFeature = {};

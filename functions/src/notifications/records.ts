@@ -1,0 +1,42 @@
+import { toDocumentData } from '../../../src/domain/documents/timestamps';
+import type { Notification } from '../../../src/domain/notifications/notification';
+import { db } from '../core/admin';
+import { deleteDocuments, type DocumentWriter } from '../core/documents';
+import { createScopedId } from '../core/hashes';
+
+export const notificationCollection = db.collection('notifications');
+
+type NotificationInput = Pick<
+  Notification,
+  'recipientId' | 'type' | 'subjectId'
+> &
+  Partial<Pick<Notification, 'subjectTitle' | 'eventAt' | 'smsDueAt'>>;
+
+/** Replaces the recipient's earlier notification of the same type and subject. */
+export function addNotification(
+  writer: DocumentWriter,
+  input: NotificationInput,
+  now: number,
+): void {
+  const id = createScopedId(
+    input.recipientId,
+    `${input.type}:${input.subjectId}`,
+  );
+  const notification: Notification = {
+    id,
+    subjectTitle: '',
+    eventAt: null,
+    smsDueAt: null,
+    seenAt: null,
+    createdAt: now,
+    ...input,
+  };
+  writer.set(notificationCollection.doc(id), toDocumentData(notification), {});
+}
+
+/** Deletes every recipient's notifications about a record that is being purged. */
+export function deleteNotificationsAbout(subjectId: string): Promise<void> {
+  return deleteDocuments(
+    notificationCollection.where('subjectId', '==', subjectId),
+  );
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import {
+  createTextSchema,
+  documentIdSchema,
+  MAX_NOTE_LENGTH,
+  nameFields,
+} from '../validation/fields';
+
+export const MAX_STEP_COUNT = 12;
+
+const guideStepSchema = z.object({
+  text: createTextSchema(3, MAX_NOTE_LENGTH),
+  textEn: createTextSchema(0, MAX_NOTE_LENGTH).default(''),
+});
+
+const officeSchema = createTextSchema(0, 200).default('');
+
+export const guideSchema = z.object({
+  id: documentIdSchema,
+  /** The guide is shown at the top of this category and of its parent. */
+  categoryId: documentIdSchema,
+  ...nameFields,
+  steps: z.array(guideStepSchema).min(1).max(MAX_STEP_COUNT),
+  /** The office to go to. */
+  office: officeSchema,
+  officeEn: officeSchema,
+  url: createTextSchema(0, 200)
+    .refine(
+      url => url === '' || /^https:\/\/[\w-]+(\.[\w-]+)+(\/\S*)?$/.test(url),
+      { params: { messageKey: 'content.guides.invalidUrl' } },
+    )
+    .default(''),
+  sort: z.number().int(),
+});
+
+export type Guide = z.infer<typeof guideSchema>;

@@ -1,0 +1,35 @@
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useRuntime } from './useRuntime';
+
+/**
+ * Returns a function that opens sign-in, and phone confirmation if `needsPhone`,
+ * above the current screen, which keeps its input. It resolves whether the
+ * user now has what the action needs.
+ */
+export function useRequireAccount() {
+  const navigation = useAppNavigation();
+  const { session } = useRuntime();
+
+  function visitScreen(name: 'SignIn' | 'ConfirmPhone'): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = navigation.addListener('focus', () => {
+        unsubscribe();
+        resolve();
+      });
+      navigation.navigate(name);
+    });
+  }
+
+  return async function requireAccount({
+    needsPhone = false,
+  } = {}): Promise<boolean> {
+    if (!session.getState().user) {
+      await visitScreen('SignIn');
+    }
+    if (needsPhone && session.getState().user?.phone === null) {
+      await visitScreen('ConfirmPhone');
+    }
+    const { user } = session.getState();
+    return needsPhone ? !!user?.phone : !!user;
+  };
+}

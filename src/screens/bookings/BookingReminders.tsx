@@ -1,0 +1,3 @@
+export function BookingReminders() {
+  return null;
+}

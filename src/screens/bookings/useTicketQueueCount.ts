@@ -1,0 +1,3 @@
+export function useTicketQueueCount(): number {
+  return 0;
+}

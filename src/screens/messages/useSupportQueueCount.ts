@@ -1,0 +1,3 @@
+export function useSupportQueueCount(): number {
+  return 0;
+}

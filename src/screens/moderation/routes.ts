@@ -1,0 +1,8 @@
+import type { FeatureRoutes } from '../../navigation/types';
+
+export type ModerationParamList = {
+  Moderation: undefined;
+  ReportListing: { listingId: string };
+};
+
+export const moderationRoutes: FeatureRoutes<ModerationParamList> = {};

@@ -1,0 +1,3 @@
+export function useModerationCount(): number {
+  return 0;
+}

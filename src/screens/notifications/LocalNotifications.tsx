@@ -1,0 +1,3 @@
+export function LocalNotifications() {
+  return null;
+}

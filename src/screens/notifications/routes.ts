@@ -1,0 +1,8 @@
+import type { FeatureRoutes } from '../../navigation/types';
+
+export type NotificationsParamList = {
+  Notifications: undefined;
+  NotificationSettings: undefined;
+};
+
+export const notificationsRoutes: FeatureRoutes<NotificationsParamList> = {};
