@@ -1,3 +1,6 @@
+import { deleteBlocksOfAccount } from '../blocks/records';
 import type { ServerFeature } from '../core/feature';
 
-export const messagesFeature: ServerFeature = {};
+export const messagesFeature: ServerFeature = {
+  accountHooks: { purge: deleteBlocksOfAccount },
+};
