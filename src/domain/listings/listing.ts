@@ -62,14 +62,44 @@ export const listingContentSchema = z.discriminatedUnion('kind', [
 
 export type ListingContent = z.infer<typeof listingContentSchema>;
 
-interface ListingState {
+/** `account` means that the owner's account is suspended or being deleted. */
+export type PausedBy = 'owner' | 'reports' | 'moderator' | 'account';
+
+/** An absent optional field means null. */
+export interface ListingState {
   id: string;
   /** Null for an imported listing that nobody has claimed. */
   ownerId: string | null;
   status: ListingStatus;
   rejectReason: string | null;
+  /** A moderation hold stays in every status until a moderator clears it. */
+  pausedBy?: PausedBy | null;
+  /** When the listing last entered the moderation queue. */
+  submittedAt?: number | null;
+  /** The content at the last approval, while an edit of it is not yet approved. */
+  approvedContent?: ListingContent | null;
   createdAt: number;
+  /** Changes with every write, so it is also the version that a moderator approves. */
   updatedAt: number;
 }
 
+/** A listing that has been submitted at least once. */
 export type Listing = ListingContent & ListingState;
+
+const CONTENT_FIELD_NAMES = [...Object.keys(commonFields), 'kind', 'attrs'];
+
+/** Returns `listing` without its state fields. */
+export function getListingContent(listing: ListingContent): ListingContent {
+  return Object.fromEntries(
+    Object.entries(listing).filter(([name]) =>
+      CONTENT_FIELD_NAMES.includes(name),
+    ),
+  ) as ListingContent;
+}
+
+/** Returns `pausedBy` when only a moderator may clear it, else null. */
+export function getModerationHold({
+  pausedBy,
+}: Pick<ListingState, 'pausedBy'>): 'reports' | 'moderator' | null {
+  return pausedBy === 'reports' || pausedBy === 'moderator' ? pausedBy : null;
+}

@@ -11,6 +11,10 @@ const BOOKABLE_KINDS: ListingKind[] = [
   'lawyer',
 ];
 
+export function isBookableKind(kind: ListingKind): boolean {
+  return BOOKABLE_KINDS.includes(kind);
+}
+
 /** Returns what `viewer` may do with `listing`. A guest (null) signs in before doing it. */
 export function getListingPermissions(
   listing: Listing,
@@ -20,7 +24,7 @@ export function getListingPermissions(
   const isOwner = hasOwner && listing.ownerId === viewer?.id;
   const isVisitor = listing.status === 'approved' && !isOwner;
   return {
-    canBook: isVisitor && hasOwner && BOOKABLE_KINDS.includes(listing.kind),
+    canBook: isVisitor && hasOwner && isBookableKind(listing.kind),
     canMessage: isVisitor && hasOwner && listing.kind !== 'contact',
     canReport: isVisitor,
     canClaim: isVisitor && !hasOwner,
