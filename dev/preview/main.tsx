@@ -1,44 +1,56 @@
 /** The browser preview's entry point: fake adapters and the emulators. */
+import { deleteApp } from 'firebase/app';
 import {
   browserLocalPersistence,
+  inMemoryPersistence,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import type { PlatformAdapters } from '../../src/platform/types';
+import type {
+  KeyValueStorage,
+  PlatformAdapters,
+} from '../../src/platform/types';
 import { createEmulatorClients } from '../emulators/clients';
 import { getPorts } from '../emulators/settings';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakeDevice, setConnected } from '../fakes/fakeDevice';
 import { browserDatePicker, browserPhotos } from './browserPickers';
+import type { PreviewSetup } from './previewSetup';
 
 /** Defined by dev/preview/server.ts. */
 declare const PORT_OFFSET: number;
 
-async function startPreview() {
-  const setup = window.previewSetup;
+const browserStorage: KeyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+/** Renders the app and resolves a function that stops it. A scene's app keeps all state in memory. */
+async function startApp(setup?: PreviewSetup): Promise<() => void> {
   const device = createFakeDevice({
     isConnected: navigator.onLine,
     ...setup?.device,
   });
-  window.addEventListener('online', () => setConnected(device, true));
-  window.addEventListener('offline', () => setConnected(device, false));
+  device.storage = new Map(Object.entries(setup?.storageItems ?? {}));
+  window.ononline = () => setConnected(device, true);
+  window.onoffline = () => setConnected(device, false);
 
   const adapters: PlatformAdapters = {
     ...createFakeAdapters(device),
-    // A scene answers the pickers from the device's queues.
-    ...(!setup && { datePicker: browserDatePicker, photos: browserPhotos }),
+    ...(!setup && {
+      datePicker: browserDatePicker,
+      photos: browserPhotos,
+      storage: browserStorage,
+    }),
     crashReporter: { recordError: error => window.reportError(error) },
-    storage: {
-      getItem: async key => localStorage.getItem(key),
-      setItem: async (key, value) => localStorage.setItem(key, value),
-      removeItem: async key => localStorage.removeItem(key),
-    },
   };
   const clients = createEmulatorClients({
     host: '127.0.0.1',
     ports: getPorts(PORT_OFFSET),
-    authPersistence: browserLocalPersistence,
+    appName: setup && crypto.randomUUID(),
+    authPersistence: setup ? inMemoryPersistence : browserLocalPersistence,
   });
   if (setup?.login) {
     await signInWithEmailAndPassword(
@@ -47,9 +59,20 @@ async function startPreview() {
       setup.login.password,
     );
   }
-  createRoot(document.getElementById('root')!).render(
-    <App adapters={adapters} clients={clients} />,
-  );
+
+  const root = createRoot(document.getElementById('root')!);
+  root.render(<App adapters={adapters} clients={clients} />);
+  return () => {
+    root.unmount();
+    void deleteApp(clients.app);
+  };
 }
 
-void startPreview();
+let runningApp = startApp();
+
+window.restartPreview = async setup => {
+  await runningApp.then(stopApp => stopApp(), console.error);
+  history.replaceState(null, '', `/${setup.path}`);
+  runningApp = startApp(setup);
+  await runningApp;
+};

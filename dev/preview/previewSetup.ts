@@ -1,13 +1,16 @@
 import type { DeviceSettings } from '../fakes/fakeDevice';
 
-/** What a screenshot scene sets on `window` before the preview starts. */
 export interface PreviewSetup {
+  path: string;
+  /** Replaces the content of the storage. */
+  storageItems: Record<string, string>;
   device: Partial<DeviceSettings>;
   login?: { email: string; password: string };
 }
 
 declare global {
   interface Window {
-    previewSetup?: PreviewSetup;
+    /** Starts a new app instance for a screenshot scene, which is faster than a page load. */
+    restartPreview(setup: PreviewSetup): Promise<void>;
   }
 }

@@ -5,7 +5,9 @@ import type { Page } from 'playwright-core';
 export async function findAccessibilityViolations(
   page: Page,
 ): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ resultTypes: ['violations'] })`,
   );

@@ -14,7 +14,7 @@ import { startSmsGateway } from '../smsGateway';
 import { findAccessibilityViolations } from './accessibility';
 import { launchBrowser } from './browser';
 import { loadScenes } from './loadScenes';
-import { downloadCacheItems, openScene, type Viewport } from './openScene';
+import { createSceneRunner, type Viewport } from './sceneRunner';
 
 const { values: options, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -67,27 +67,22 @@ runCommand(async () => {
     ensureSampleDistrict(),
     startPreviewServer(),
   ]);
-  const cacheItems = await downloadCacheItems(browser);
 
   let problemCount = 0;
   for (const viewport of viewports) {
+    const { page, openScene } = await createSceneRunner(browser, viewport);
     for (const scene of scenes) {
-      const { page, errors } = await openScene(
-        browser,
-        scene,
-        viewport,
-        cacheItems,
-      );
+      const errors = await openScene(scene);
       const outputPath = `${getOutputDirectory(viewport)}/${scene.name}.png`;
       await page.screenshot({ path: outputPath });
       const problems = [
         ...errors,
         ...(options.axe ? await findAccessibilityViolations(page) : []),
       ];
-      await page.context().close();
       console.log([outputPath, ...problems].join('\n  '));
       problemCount += problems.length;
     }
+    await page.close();
   }
   return problemCount > 0 ? 1 : 0;
 });

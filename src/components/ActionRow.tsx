@@ -12,6 +12,8 @@ export interface IconAction extends Action {
 
 /** The row of equal actions on a detail screen. */
 export function ActionRow({ actions }: { actions: IconAction[] }) {
+  // Equal shares, unless large text makes a label wider and wraps the row.
+  const minWidth = `${88 / actions.length}%` as const;
   return (
     <Row wrap align="stretch">
       {actions.map(({ icon, label, onPress }) => (
@@ -19,7 +21,7 @@ export function ActionRow({ actions }: { actions: IconAction[] }) {
           key={label}
           aria-label={label}
           onPress={onPress}
-          style={styles.action}
+          style={[styles.action, { minWidth }]}
         >
           <Icon name={icon} size={22} color={colors.link} />
           <AppText variant="label" align="center">
@@ -34,7 +36,6 @@ export function ActionRow({ actions }: { actions: IconAction[] }) {
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    minWidth: '21%',
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',

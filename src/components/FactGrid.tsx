@@ -3,7 +3,7 @@ import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 
 /** A longer value takes a whole row. */
-const MAX_HALF_WIDTH_LENGTH = 24;
+const MAX_HALF_WIDTH_LENGTH = 32;
 
 export interface Fact {
   label: string;
@@ -49,8 +49,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
   },
   fact: {
-    minWidth: '50%',
-    maxWidth: '100%',
+    width: '50%',
     paddingHorizontal: 6,
     paddingVertical: spacing.xs + 1,
   },

@@ -24,7 +24,8 @@ export function Column({
       {...props}
       style={[
         {
-          gap: gap && spacing[gap],
+          rowGap: gap && spacing[gap],
+          columnGap: gap && spacing[gap],
           alignItems: align,
           justifyContent: justify,
         },

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Column, Row } from './Layout';
@@ -9,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <Row>
+    <Row style={action && styles.withAction}>
       <Column fill>
         <AppText role="heading" variant="subheading">
           {title}
@@ -19,3 +21,8 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the part of the action's touch target that is taller than the title.
+  withAction: { marginVertical: -spacing.sm },
+});

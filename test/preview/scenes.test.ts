@@ -4,20 +4,27 @@ import { loadSampleDistrict } from '../../dev/sample';
 import { findAccessibilityViolations } from '../../dev/screenshots/accessibility';
 import { launchBrowser } from '../../dev/screenshots/browser';
 import { loadScenes } from '../../dev/screenshots/loadScenes';
-import { downloadCacheItems, openScene } from '../../dev/screenshots/openScene';
+import {
+  createSceneRunner,
+  type SceneRunner,
+} from '../../dev/screenshots/sceneRunner';
 import { startSmsGateway, type SmsGateway } from '../../dev/smsGateway';
 import { db } from '../../functions/src/core/admin';
 
 let browser: Browser;
 let smsGateway: SmsGateway;
-let cacheItems: Record<string, string>;
+let runner: SceneRunner;
 
 beforeAll(async () => {
   await resetEmulators();
   smsGateway = await startSmsGateway();
   await loadSampleDistrict();
   browser = await launchBrowser();
-  cacheItems = await downloadCacheItems(browser);
+  runner = await createSceneRunner(browser, {
+    language: 'bn',
+    width: 390,
+    textScale: 1,
+  });
 });
 
 afterAll(() =>
@@ -27,14 +34,8 @@ afterAll(() =>
 it.each(loadScenes())(
   'opens $name without errors or accessibility violations',
   async scene => {
-    const { page, errors } = await openScene(
-      browser,
-      scene,
-      { language: 'bn', width: 390, textScale: 1 },
-      cacheItems,
-    );
-    const violations = await findAccessibilityViolations(page);
-    await page.context().close();
+    const errors = await runner.openScene(scene);
+    const violations = await findAccessibilityViolations(runner.page);
 
     expect({ errors, violations }).toEqual({ errors: [], violations: [] });
   },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { areaIdSchema } from '../geo/areas';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates';
 import { contactPhoneSchema } from '../text/phone';
+import { DAY_MS } from '../time/dhakaTime';
 import {
   documentIdSchema,
   nameFields,
@@ -32,3 +33,13 @@ export const emergencyContactSchema = z.object({
 });
 
 export type EmergencyContact = z.infer<typeof emergencyContactSchema>;
+
+const CONFIRMATION_INTERVAL_MS = 365 * DAY_MS;
+
+/** Returns whether the number was never confirmed, or last confirmed over a year ago. */
+export function needsConfirmation(
+  { confirmedAt }: EmergencyContact,
+  now: number,
+): boolean {
+  return confirmedAt === null || now - confirmedAt > CONFIRMATION_INTERVAL_MS;
+}

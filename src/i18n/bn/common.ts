@@ -46,7 +46,7 @@ export const common: typeof english = {
     showMap: 'ম্যাপ',
     openInMaps: 'ম্যাপ অ্যাপে খুলুন',
     showList: 'তালিকা',
-    cluster: 'এখানে {{count}}টি আছে',
+    cluster: 'এখানে {{count}} টি আছে',
     unpinned_one: 'পিন ছাড়া {{count}}টি শুধু তালিকায় আছে',
     unpinned_other: 'পিন ছাড়া {{count}}টি শুধু তালিকায় আছে',
   },

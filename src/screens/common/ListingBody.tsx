@@ -25,10 +25,10 @@ export function ListingBody({ listing }: { listing: ListingContent }) {
           },
         ]}
       />
-      <TextSection title={t('listing.about')} text={listing.description} />
       <TextSection title={t('listing.hours')}>
         {hoursFacts.length > 0 && <FactGrid facts={hoursFacts} />}
       </TextSection>
+      <TextSection title={t('listing.about')} text={listing.description} />
       <TextSection title={t('listing.address')} text={listing.address}>
         {hasCoordinates(listing) && (
           <PinPreview lat={listing.lat} lng={listing.lng} {...appearance} />

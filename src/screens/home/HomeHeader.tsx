@@ -50,7 +50,7 @@ function LanguageButton() {
   const [language, setLanguage] = usePreference('language');
   return (
     <Touchable
-      aria-label={t('home.switchLanguage')}
+      aria-label={`${t('home.otherLanguageShort')}: ${t('home.switchLanguage')}`}
       onPress={() => setLanguage(language === 'bn' ? 'en' : 'bn')}
       style={styles.languageButton}
     >
@@ -85,7 +85,6 @@ export function HomeHeader() {
         <NotificationBell />
       </Row>
       <Touchable
-        aria-label={t('common.search')}
         onPress={() => navigation.navigate('Search')}
         style={styles.search}
       >

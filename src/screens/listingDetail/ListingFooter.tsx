@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { spacing } from '../../config/theme';
 import { useExternalActions } from '../../hooks/useExternalActions';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -47,7 +46,7 @@ export function ListingFooter({ summary, permissions }: FooterProps) {
   const { t } = formatter;
   const price = formatListingPrice(summary, formatter);
   return (
-    <Row wrap style={styles.footer}>
+    <Row wrap gap="lg">
       {price !== null && (
         <View style={styles.price}>
           <AppText variant="caption" color="textCaption">
@@ -66,7 +65,6 @@ export function ListingFooter({ summary, permissions }: FooterProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { columnGap: spacing.lg },
   price: { maxWidth: '100%' },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -15,7 +15,7 @@ it('starts in Bangla', async () => {
 
 it('keeps the chosen language after a restart', async () => {
   let app = await renderApp({ language: null });
-  await app.press('Switch to English');
+  await app.press(/Switch to English/);
 
   app = await restartApp(app);
 

@@ -1,4 +1,4 @@
-import type { Browser, BrowserContext, Page } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import type { Language } from '../../src/domain/text/language';
 import { createLanguageFormatter } from '../../src/i18n/formatter';
 import { ports } from '../emulators/environment';
@@ -69,93 +69,93 @@ function createSceneContext(page: Page, language: Language): SceneContext {
   };
 }
 
-async function prepareContext(
-  context: BrowserContext,
-  scene: Scene,
-  language: Language,
-  cacheItems: CacheItems,
-) {
-  const isFirstLaunch =
-    scene.network === 'unreachable' || scene.network === 'stalled';
-  const setup: PreviewSetup = {
-    device: scene.device ?? {},
-    login: scene.login && {
-      email: getSampleEmail(scene.login),
-      password: SAMPLE_PASSWORD,
-    },
-  };
-  const storageItems = {
-    ...(!isFirstLaunch && cacheItems),
-    preferences: JSON.stringify({ version: 1, state: { language } }),
-  };
-  await context.addInitScript(
-    state => {
-      window.previewSetup = state.setup;
-      Object.assign(localStorage, state.storageItems);
-    },
-    { setup, storageItems },
-  );
-  if (isFirstLaunch) {
-    await context.route(
-      url => [ports.firestore, ports.functions].includes(Number(url.port)),
-      route => scene.network === 'unreachable' && route.abort(),
-    );
-  }
-}
-
-/** Opens `scene` in a new browser context. Closing the returned page's context ends it. */
-export async function openScene(
-  browser: Browser,
-  scene: Scene,
-  { language, width, textScale }: Viewport,
-  cacheItems: CacheItems,
-) {
-  const context = await browser.newContext({
-    viewport: { width, height: width < 360 ? 640 : 844 },
-    timezoneId: 'Europe/London',
-  });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await prepareContext(context, scene, language, cacheItems);
-
-  const page = await context.newPage();
-  const errors: string[] = [];
-  page.on('pageerror', error => errors.push(error.message));
-  try {
-    await page.goto(`${PREVIEW_URL}/${scene.path}`);
-    await page.getByRole('button').first().waitFor();
-    await scaleText(page, textScale);
-    if (scene.network !== 'stalled') {
-      await waitUntilLoaded(page);
-    }
-    if (scene.act || scene.network === 'offline') {
-      await scene.act?.(createSceneContext(page, language));
-      await context.setOffline(scene.network === 'offline');
-      await (scene.network === 'stalled'
-        ? page.waitForTimeout(SETTLE_TIME_MS)
-        : waitUntilLoaded(page));
-    }
-  } catch (error) {
-    errors.push(String(error));
-  }
-  return { page, errors };
-}
-
 /** Runs one first sync and returns the cache, so that scenes start like a phone in daily use. */
-export async function downloadCacheItems(
-  browser: Browser,
-): Promise<CacheItems> {
-  const page = await browser.newPage();
+async function downloadCacheItems(page: Page): Promise<CacheItems> {
   await page.goto(PREVIEW_URL);
   await page.waitForFunction(
     () => localStorage.getItem('cache:listingIndex'),
     null,
     { timeout: 2 * ACTION_TIMEOUT_MS },
   );
-  const cacheItems = await page.evaluate(() =>
+  return page.evaluate(() =>
     Object.fromEntries(
       Object.entries(localStorage).filter(([key]) => key.startsWith('cache:')),
     ),
   );
-  await page.close();
-  return cacheItems;
 }
+
+async function playScene(
+  page: Page,
+  scene: Scene,
+  language: Language,
+  cacheItems: CacheItems,
+): Promise<void> {
+  const context = page.context();
+  const { path, device = {}, login, network } = scene;
+  const isFirstLaunch = network === 'unreachable' || network === 'stalled';
+  const waitForScreen = () =>
+    network === 'stalled'
+      ? page.waitForTimeout(SETTLE_TIME_MS)
+      : waitUntilLoaded(page);
+
+  await Promise.all([
+    context.setOffline(false),
+    context.unrouteAll({ behavior: 'ignoreErrors' }),
+    page.unrouteAll({ behavior: 'ignoreErrors' }),
+  ]);
+  if (isFirstLaunch) {
+    await context.route(
+      url => [ports.firestore, ports.functions].includes(Number(url.port)),
+      route => network === 'unreachable' && route.abort(),
+    );
+  }
+  await page.evaluate(setup => window.restartPreview(setup), {
+    path,
+    device,
+    login: login && { email: getSampleEmail(login), password: SAMPLE_PASSWORD },
+    storageItems: {
+      ...(!isFirstLaunch && cacheItems),
+      preferences: JSON.stringify({ version: 1, state: { language } }),
+    },
+  } satisfies PreviewSetup);
+  await page
+    .locator('[role=button]:visible, [role=tab]:visible')
+    .first()
+    .waitFor();
+  await waitForScreen();
+
+  if (scene.act || network === 'offline') {
+    await scene.act?.(createSceneContext(page, language));
+    if (network === 'offline') {
+      await context.setOffline(true);
+    }
+    await waitForScreen();
+  }
+}
+
+/** Opens a page that shows one scene after another. `openScene` resolves the scene's errors. */
+export async function createSceneRunner(
+  browser: Browser,
+  { language, width, textScale }: Viewport,
+) {
+  const page = await browser.newPage({
+    viewport: { width, height: width < 360 ? 640 : 844 },
+    timezoneId: 'Europe/London',
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const errors: string[] = [];
+  page.on('pageerror', error => errors.push(error.message));
+  const cacheItems = await downloadCacheItems(page);
+  await scaleText(page, textScale);
+
+  async function openScene(scene: Scene): Promise<string[]> {
+    await playScene(page, scene, language, cacheItems).catch(error =>
+      errors.push(String(error)),
+    );
+    return errors.splice(0);
+  }
+
+  return { page, openScene };
+}
+
+export type SceneRunner = Awaited<ReturnType<typeof createSceneRunner>>;
