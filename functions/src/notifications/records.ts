@@ -1,16 +1,24 @@
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
 import type { Notification } from '../../../src/domain/notifications/notification';
+import { DAY_MS } from '../../../src/domain/time/dhakaTime';
 import { db } from '../core/admin';
 import { deleteDocuments, type DocumentWriter } from '../core/documents';
 import { createScopedId } from '../core/hashes';
 
+const RETENTION_MS = 90 * DAY_MS;
+
 export const notificationCollection = db.collection('notifications');
 
-type NotificationInput = Pick<
+export type NotificationInput = Pick<
   Notification,
   'recipientId' | 'type' | 'subjectId'
 > &
-  Partial<Pick<Notification, 'subjectTitle' | 'eventAt' | 'smsDueAt'>>;
+  Partial<
+    Pick<
+      Notification,
+      'subjectTitle' | 'subjectTitleEn' | 'eventAt' | 'smsDueAt'
+    >
+  >;
 
 /** Replaces the recipient's earlier notification of the same type and subject. */
 export function addNotification(
@@ -31,7 +39,11 @@ export function addNotification(
     createdAt: now,
     ...input,
   };
-  writer.set(notificationCollection.doc(id), toDocumentData(notification), {});
+  writer.set(
+    notificationCollection.doc(id),
+    toDocumentData({ ...notification, expiresAt: now + RETENTION_MS }),
+    {},
+  );
 }
 
 /** Deletes every recipient's notifications about a record that is being purged. */

@@ -1,4 +1,4 @@
-import type { NotificationTopic } from '../accounts/user';
+import type { NotificationTopic, User } from '../accounts/user';
 
 export const TOPICS_BY_NOTIFICATION_TYPE = {
   bookingRequested: 'bookings',
@@ -28,10 +28,42 @@ export interface Notification {
   subjectId: string;
   /** The listing's title, the departure's name, or the blood group and hospital. May be empty. */
   subjectTitle: string;
+  subjectTitleEn?: string;
   /** When the booking starts or the blood is needed. */
   eventAt: number | null;
   /** When to send an SMS if the notification is still unseen; null for never or already sent. */
   smsDueAt: number | null;
+  /** True while one server instance sends the SMS, so that no other does. */
+  isSmsLocked?: boolean;
   seenAt: number | null;
   createdAt: number;
+}
+
+export function getNotificationTopic({
+  type,
+}: Pick<Notification, 'type'>): NotificationTopic {
+  return TOPICS_BY_NOTIFICATION_TYPE[type];
+}
+
+/** A muted notification is listed, but raises no alert and no SMS. */
+export function isNotificationMuted(
+  notification: Pick<Notification, 'type'>,
+  { mutedTopics }: Pick<User, 'mutedTopics'>,
+): boolean {
+  return mutedTopics.includes(getNotificationTopic(notification));
+}
+
+/** Returns the deep link path of the screen that shows the notification's subject. */
+export function getNotificationPath(
+  notification: Pick<Notification, 'type' | 'subjectId'>,
+): string {
+  const subjectId = encodeURIComponent(notification.subjectId);
+  const pathsByTopic: Record<NotificationTopic, string> = {
+    bookings: `bookings/${subjectId}`,
+    listings: 'my-listings',
+    messages: `threads/${subjectId}`,
+    matrimony: 'matrimony?tab=interests',
+    blood: `blood/requests/${subjectId}`,
+  };
+  return pathsByTopic[getNotificationTopic(notification)];
 }
