@@ -10,6 +10,8 @@ interface AuditEntry {
   action: string;
   /** The path of the document that the action changed. */
   targetPath: string;
+  /** Names a reference record after its deletion. Never personal data. */
+  targetName?: string | null;
 }
 
 /** Records who did what and when, in the transaction that makes the change. */

@@ -1,9 +1,16 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/accounts/user';
+import { AppError } from '../../../src/domain/callables/AppError';
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
-import type { PersonReport } from '../../../src/domain/moderation/report';
+import { dismissPersonReportContract } from '../../../src/domain/moderation/contracts';
+import {
+  RETENTION_MS,
+  type PersonReport,
+} from '../../../src/domain/moderation/report';
 import { db } from '../core/admin';
-import { toRecord } from '../core/documents';
+import { addAuditEntry } from '../core/audit';
+import { defineCallable } from '../core/callable';
+import { requireRecord, toRecord } from '../core/documents';
 import { createKeyedHash } from '../core/hashes';
 import { consumeQuota } from '../core/quotas';
 import { REPORT_QUOTA } from './reportQuota';
@@ -31,6 +38,9 @@ export async function addPersonReport(
   const reference = personReportCollection.doc(
     createKeyedHash(reporter.id, fields.reportedUserId, fields.source),
   );
+  const reportedUser = requireRecord<User>(
+    await transaction.get(db.collection('users').doc(fields.reportedUserId)),
+  );
   const previous = toRecord<PersonReport>(await transaction.get(reference));
   const isAlreadyOpen = previous?.status === 'open';
   if (!isAlreadyOpen) {
@@ -40,9 +50,57 @@ export async function addPersonReport(
     ...fields,
     id: reference.id,
     reporterId: reporter.id,
+    reportedName: reportedUser.name,
     photoId,
     status: 'open',
     createdAt: isAlreadyOpen ? previous.createdAt : now,
   };
   transaction.set(reference, toDocumentData(report));
 }
+
+export function queryOpenPersonReports(reportedUserId: string) {
+  return personReportCollection
+    .where('reportedUserId', '==', reportedUserId)
+    .where('status', '==', 'open');
+}
+
+export function resolvePersonReport(
+  transaction: Transaction,
+  reportId: string,
+  now: number,
+): void {
+  transaction.update(
+    personReportCollection.doc(reportId),
+    toDocumentData({ status: 'resolved', expiresAt: now + RETENTION_MS }),
+  );
+}
+
+export const dismissPersonReport = defineCallable(
+  dismissPersonReportContract,
+  'moderator',
+  ({ reportId }, { caller, now }) =>
+    db.runTransaction(async transaction => {
+      const report = requireRecord<PersonReport>(
+        await transaction.get(personReportCollection.doc(reportId)),
+      );
+      if (report.reportedUserId === caller.id) {
+        throw new AppError(
+          'common.permissionDenied',
+          'reportedUserId must not be the caller',
+        );
+      }
+      if (report.status === 'open') {
+        resolvePersonReport(transaction, reportId, now);
+        addAuditEntry(
+          transaction,
+          {
+            moderatorId: caller.id,
+            action: dismissPersonReportContract.name,
+            targetPath: `users/${report.reportedUserId}`,
+          },
+          now,
+        );
+      }
+      return null;
+    }),
+);

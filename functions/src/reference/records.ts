@@ -16,6 +16,17 @@ export interface EditContext {
   now: number;
 }
 
+const NAME_FIELDS = ['name', 'title', 'operator'];
+
+/** Returns the text that identifies a record of any collection, or null when it has none. */
+export function getRecordName(record: Record<string, unknown>): string | null {
+  return (
+    NAME_FIELDS.map(field => record[field]).find(
+      value => typeof value === 'string',
+    ) ?? null
+  );
+}
+
 export async function readReferenceRecord<Name extends ReferenceCollection>(
   transaction: Transaction,
   collection: Name,
@@ -44,6 +55,7 @@ export function writeReferenceRecord<Name extends ReferenceCollection>(
       moderatorId,
       action: referenceContracts[collection][operation].name,
       targetPath: reference.path,
+      targetName: getRecordName(record),
     },
     now,
   );

@@ -1,1 +1,12 @@
-export type ModerationErrorCode = never;
+export type ModerationErrorCode =
+  | 'moderation.ownListing'
+  | 'moderation.alreadyReported'
+  | 'moderation.listingChanged'
+  | 'moderation.unseenReports'
+  | 'moderation.ownerInactive'
+  | 'moderation.staffAccount'
+  | 'moderation.accountUpdating'
+  | 'moderation.categoryHasListings'
+  | 'moderation.categoryHasChildren'
+  | 'moderation.invalidParent'
+  | 'moderation.duplicateCategory';

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { categorySchema, type Category } from '../categories/category';
+import { acceptNumberText } from '../validation/fields';
+
+const SORT_STEP = 10;
+
+function splitSynonyms(text: string): string[] {
+  return text
+    .split(/[,;\n]/)
+    .map(synonym => synonym.trim())
+    .filter(Boolean);
+}
+
+/** A category as its editor holds it: `sort` and `synonyms` are typed text. */
+export const categoryFormSchema = categorySchema.extend({
+  sort: acceptNumberText(categorySchema.shape.sort),
+  synonyms: z
+    .string()
+    .transform(splitSynonyms)
+    .refine(
+      synonyms => categorySchema.shape.synonyms.safeParse(synonyms).success,
+      { params: { messageKey: 'moderation.categories.invalidSynonyms' } },
+    ),
+});
+
+/** Returns a `sort` that puts a category last under any parent. */
+export function getNextSort(categories: readonly Category[]): number {
+  return Math.max(0, ...categories.map(({ sort }) => sort)) + SORT_STEP;
+}
