@@ -32,6 +32,18 @@ async function assertNoChildren(transaction: Transaction, { id }: Category) {
   }
 }
 
+async function assertNoGuides(transaction: Transaction, { id }: Category) {
+  const guides = await transaction.get(
+    db.collection('guides').where('categoryId', '==', id).limit(1),
+  );
+  if (!guides.empty) {
+    throw new AppError(
+      'moderation.categoryHasGuides',
+      `category ${id} has guides`,
+    );
+  }
+}
+
 /** Keeps the tree at two levels. */
 async function assertValidParent(transaction: Transaction, category: Category) {
   if (category.parentId === null) {
@@ -79,6 +91,7 @@ export const [saveCategory, deleteCategory] = defineEditorCallables(
     async beforeDelete(category, { transaction }) {
       await assertNoChildren(transaction, category);
       await assertNoListings(transaction, category);
+      await assertNoGuides(transaction, category);
     },
   },
 );

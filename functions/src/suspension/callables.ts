@@ -23,9 +23,13 @@ import {
 
 async function readAccount(transaction: Transaction, uid: string) {
   const userReference = db.collection('users').doc(uid);
+  const user = requireRecord<User>(await transaction.get(userReference));
+  if (user.accountState === 'deleting') {
+    throw new AppError('common.notFound', 'accountState is deleting');
+  }
   return {
     userReference,
-    user: requireRecord<User>(await transaction.get(userReference)),
+    user,
     suspension: toRecords<Suspension>(
       await transaction.get(querySuspensions(uid)),
     ).at(0),
@@ -66,9 +70,7 @@ export const suspendAccount = defineCallable(
       if (suspension) {
         return;
       }
-      if (user.accountState === 'active') {
-        transaction.update(userReference, { accountState: 'suspended' });
-      }
+      transaction.update(userReference, { accountState: 'suspended' });
       addSuspension(transaction, user, { reason, pendingHook: 'hide' }, now);
       addAuditEntry(
         transaction,
@@ -98,9 +100,7 @@ export const restoreAccount = defineCallable(
       if (!suspension || suspension.pendingHook === 'restore') {
         return;
       }
-      if (user.accountState === 'suspended') {
-        transaction.update(userReference, { accountState: 'active' });
-      }
+      transaction.update(userReference, { accountState: 'active' });
       transaction.update(suspensionCollection.doc(suspension.id), {
         pendingHook: 'restore',
       });

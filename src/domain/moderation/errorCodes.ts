@@ -8,5 +8,6 @@ export type ModerationErrorCode =
   | 'moderation.accountUpdating'
   | 'moderation.categoryHasListings'
   | 'moderation.categoryHasChildren'
+  | 'moderation.categoryHasGuides'
   | 'moderation.invalidParent'
   | 'moderation.duplicateCategory';
