@@ -14,7 +14,7 @@ export const MAX_LISTED_BLOCK_COUNT = 500;
 
 export const blockCollection = db.collection('blocks');
 
-type BlockKey = Pick<Block, 'scope' | 'blockerId' | 'blockedId'>;
+export type BlockKey = Pick<Block, 'scope' | 'blockerId' | 'blockedId'>;
 
 function getBlockReference({ scope, blockerId, blockedId }: BlockKey) {
   return blockCollection.doc(`${scope}_${blockerId}_${blockedId}`);

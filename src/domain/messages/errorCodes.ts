@@ -1,1 +1,1 @@
-export type MessagesErrorCode = never;
+export type MessagesErrorCode = 'messages.unavailable';

@@ -1,0 +1,80 @@
+import type { Thread } from '../../../src/domain/messages/thread';
+import { deleteBlocksOfAccount } from '../blocks/records';
+import { db } from '../core/admin';
+import { deleteDocuments, readPages, requireRecord } from '../core/documents';
+import { deleteNotificationsAbout } from '../notifications/records';
+import { getMessageCollection, threadCollection } from './records';
+import { syncThread } from './syncThread';
+
+/** The fields that identify each member. A listing's title is often its owner's name. */
+const ANONYMISED_FIELDS = {
+  residentId: { residentId: null, residentName: '' },
+  providerId: {
+    providerId: null,
+    listingId: null,
+    listingTitle: '',
+    categoryId: null,
+  },
+} satisfies Record<string, Partial<Thread>>;
+
+type MemberField = keyof typeof ANONYMISED_FIELDS;
+
+async function* readThreads(fieldPath: string, uid: string) {
+  for await (const page of readPages(
+    threadCollection.where(fieldPath, '==', uid),
+  )) {
+    yield* page.map(snapshot => requireRecord<Thread>(snapshot));
+  }
+}
+
+export async function deletePresence(uid: string): Promise<void> {
+  await db.collection('agentPresence').doc(uid).delete();
+  await deleteDocuments(
+    db.collectionGroup('presence').where('userId', '==', uid),
+  );
+}
+
+/** Deletes the thread document last, so that an interrupted purge finds it again. */
+async function deleteThread(threadId: string): Promise<void> {
+  const reference = threadCollection.doc(threadId);
+  await deleteDocuments(getMessageCollection(threadId));
+  await deleteDocuments(reference.collection('presence'));
+  await reference.delete();
+}
+
+/** Keeps the thread, closed and anonymised, only while it holds another member's messages. */
+async function removeMember(
+  thread: Thread,
+  memberField: MemberField,
+  now: number,
+): Promise<void> {
+  await deleteNotificationsAbout(thread.id);
+  const hasTwoMembers = !!thread.residentId && !!thread.providerId;
+  const messages = await getMessageCollection(thread.id).limit(1).get();
+  if (!hasTwoMembers || messages.empty) {
+    await deleteThread(thread.id);
+    return;
+  }
+  await syncThread(thread.id, now, {
+    ...ANONYMISED_FIELDS[memberField],
+    blockerIds: [],
+    isClosed: true,
+  });
+}
+
+export async function purgeMessages(uid: string, now: number): Promise<void> {
+  await deletePresence(uid);
+  await deleteDocuments(
+    db.collectionGroup('messages').where('senderId', '==', uid),
+  );
+  for (const memberField of ['residentId', 'providerId'] as const) {
+    for await (const thread of readThreads(memberField, uid)) {
+      await removeMember(thread, memberField, now);
+    }
+  }
+  // An agent is not a member of the support threads whose preview quotes them.
+  for await (const thread of readThreads('lastMessage.senderId', uid)) {
+    await syncThread(thread.id, now);
+  }
+  await deleteBlocksOfAccount(uid);
+}
