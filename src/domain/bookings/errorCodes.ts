@@ -1,1 +1,19 @@
-export type BookingsErrorCode = never;
+export type BookingsErrorCode =
+  | 'bookings.tooSoon'
+  | 'bookings.tooFar'
+  | 'bookings.endBeforeStart'
+  | 'bookings.tooLong'
+  | 'bookings.notBookable'
+  | 'bookings.ownResource'
+  | 'bookings.outsideHours'
+  | 'bookings.slotTaken'
+  | 'bookings.dateClosed'
+  | 'bookings.tripChanged'
+  | 'bookings.noSeats'
+  | 'bookings.tooFewSeats'
+  | 'bookings.duplicateTicket'
+  | 'bookings.pendingLimit'
+  | 'bookings.expired'
+  | 'bookings.notPending'
+  | 'bookings.notCancellable'
+  | 'bookings.affectedChanged';

@@ -1,0 +1,92 @@
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  Booking,
+  BookingParty,
+} from '../../../src/domain/bookings/booking';
+import { readPages } from '../core/documents';
+import { deleteNotificationsAbout } from '../notifications/records';
+import { availabilityCollection, getClosureAuthorHash } from './availability';
+import { cancelBookings, readFutureBookings } from './cancellation';
+import { activeBookingsQuery, bookingCollection } from './records';
+
+const PARTIES: BookingParty[] = ['requester', 'provider'];
+
+/** `reason` is removed for either party, because it may name the other. */
+const ANONYMOUS_FIELDS: Record<BookingParty, Partial<Booking>> = {
+  requester: {
+    requesterId: null,
+    requesterName: '',
+    requesterPhone: null,
+    patient: null,
+    note: '',
+    requestHash: null,
+    reason: null,
+  },
+  provider: {
+    providerId: null,
+    providerName: '',
+    providerPhone: null,
+    reason: null,
+  },
+};
+
+/** A listing's title is often its owner's name. */
+const ANONYMOUS_LISTING_FIELDS: Partial<Booking> = {
+  listingId: null,
+  title: '',
+};
+
+async function forEachDocument(
+  query: Query,
+  update: (document: QueryDocumentSnapshot) => Promise<unknown>,
+): Promise<void> {
+  for await (const page of readPages(query)) {
+    await Promise.all(page.map(update));
+  }
+}
+
+/** Cancels the future bookings that the account has requested or received. */
+export async function cancelAccountBookings(
+  uid: string,
+  now: number,
+): Promise<void> {
+  for (const party of PARTIES) {
+    const query = activeBookingsQuery.where(`${party}Id`, '==', uid);
+    await cancelBookings(
+      await readFutureBookings(query, now),
+      { reasonCode: 'accountRemoved' },
+      now,
+      party,
+    );
+  }
+}
+
+export async function anonymizeAccountBookings(
+  uid: string,
+  now: number,
+): Promise<void> {
+  // A request that was in flight may have committed after the account was hidden.
+  await cancelAccountBookings(uid, now);
+  for (const party of PARTIES) {
+    await forEachDocument(
+      bookingCollection.where(`${party}Id`, '==', uid),
+      async booking => {
+        // The notifications go first: a resumed purge no longer finds an anonymised booking.
+        await deleteNotificationsAbout(booking.id);
+        const isOwnListing = party === 'provider' && booking.get('listingId');
+        await booking.ref.update({
+          ...ANONYMOUS_FIELDS[party],
+          ...(isOwnListing && ANONYMOUS_LISTING_FIELDS),
+        });
+      },
+    );
+  }
+  await forEachDocument(
+    availabilityCollection.where(
+      'closureAuthorHash',
+      '==',
+      getClosureAuthorHash(uid),
+    ),
+    ({ ref }) => ref.update({ closureReason: null, closureAuthorHash: null }),
+  );
+}

@@ -1,0 +1,120 @@
+import type { Query, Transaction } from 'firebase-admin/firestore';
+import { getResourceId } from '../../../src/domain/bookings/availability';
+import type {
+  Booking,
+  BookingParty,
+  ReasonCode,
+} from '../../../src/domain/bookings/booking';
+import {
+  getCurrentStatus,
+  isBookingActive,
+} from '../../../src/domain/bookings/status';
+import type { Departure } from '../../../src/domain/schedules/schedule';
+import { readUser } from '../core/access';
+import { deleteDocuments, requireRecord, toRecords } from '../core/documents';
+import { deleteNotificationsAbout } from '../notifications/records';
+import { availabilityCollection } from './availability';
+import { notifyOtherParty } from './notifications';
+import {
+  bookingCollection,
+  getTicketProvider,
+  queryActiveBookings,
+  runBookingTransaction,
+} from './records';
+import { transitionBooking } from './transition';
+
+/** A person's own words, or a code that each reader sees translated. */
+export type CancellationReason =
+  { reason: string } | { reasonCode: ReasonCode };
+
+/** Returns the results of `query` that are pending or accepted and have not started. */
+export async function readFutureBookings(
+  query: Query,
+  now: number,
+  transaction?: Transaction,
+): Promise<Booking[]> {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return toRecords<Booking>(snapshot)
+    .filter(booking => isBookingActive(booking, now) && booking.startAt > now)
+    .sort((a, b) => a.createdAt - b.createdAt);
+}
+
+/** Returns the departure's future pending and accepted bookings, oldest request first. */
+export function readDepartureBookings(
+  departureId: string,
+  now: number,
+  transaction?: Transaction,
+): Promise<Booking[]> {
+  return readFutureBookings(
+    queryActiveBookings({ departureId }),
+    now,
+    transaction,
+  );
+}
+
+/**
+ * Cancels those of `bookings` that are still active and tells the other party.
+ * Each has its own transaction, so call this outside any other.
+ */
+export async function cancelBookings(
+  bookings: Pick<Booking, 'id'>[],
+  reason: CancellationReason,
+  now: number,
+  cancelledBy: BookingParty = 'provider',
+): Promise<void> {
+  for (const { id } of bookings) {
+    await transitionBooking(id, now, booking =>
+      isBookingActive(booking, now)
+        ? { status: 'cancelled', cancelledBy, ...reason }
+        : null,
+    );
+  }
+}
+
+/** Cancels a deleted listing's future bookings and deletes its availability. Idempotent. */
+export async function cancelListingBookings(
+  listingId: string,
+  now: number,
+): Promise<void> {
+  await cancelBookings(
+    await readFutureBookings(queryActiveBookings({ listingId }), now),
+    { reasonCode: 'listingDeleted' },
+    now,
+  );
+  await deleteDocuments(
+    availabilityCollection.where(
+      'resourceId',
+      '==',
+      getResourceId({ listingId }),
+    ),
+  );
+}
+
+/** Moves the departure's active bookings to `managerId`, or to the moderators when it is null. Idempotent. */
+export async function reassignDepartureBookings(
+  departure: Pick<Departure, 'id' | 'counterPhone'>,
+  managerId: string | null,
+  now: number,
+): Promise<void> {
+  const provider = getTicketProvider(
+    managerId ? await readUser(managerId) : null,
+    departure.counterPhone,
+  );
+  const bookings = toRecords<Booking>(
+    await queryActiveBookings({ departureId: departure.id }).get(),
+  ).filter(({ providerId }) => providerId !== provider.providerId);
+
+  for (const { id, status } of bookings) {
+    if (status === 'pending') {
+      await deleteNotificationsAbout(id);
+    }
+    await runBookingTransaction(async transaction => {
+      const reference = bookingCollection.doc(id);
+      const booking = requireRecord<Booking>(await transaction.get(reference));
+      transaction.update(reference, provider);
+      if (getCurrentStatus(booking, now) === 'pending') {
+        notifyOtherParty(transaction, { ...booking, ...provider }, now);
+      }
+    });
+  }
+}
