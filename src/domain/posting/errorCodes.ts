@@ -1,1 +1,6 @@
-export type PostingErrorCode = never;
+export type PostingErrorCode =
+  | 'posting.categoryChanged'
+  | 'posting.photoExpired'
+  | 'posting.alreadyReviewed'
+  | 'posting.draftTooLong'
+  | 'posting.listingClaimed';
