@@ -15,11 +15,20 @@ export function isBookableKind(kind: ListingKind): boolean {
   return BOOKABLE_KINDS.includes(kind);
 }
 
+type Viewer = Pick<User, 'id' | 'role'> | null;
+
+/** Moderators edit a listing until it has an owner. */
+export function canEditListing(
+  { ownerId }: Pick<Listing, 'ownerId'>,
+  viewer: Viewer,
+): boolean {
+  return ownerId === null
+    ? viewer?.role === 'moderator'
+    : ownerId === viewer?.id;
+}
+
 /** Returns what `viewer` may do with `listing`. A guest (null) signs in before doing it. */
-export function getListingPermissions(
-  listing: Listing,
-  viewer: Pick<User, 'id' | 'role'> | null,
-) {
+export function getListingPermissions(listing: Listing, viewer: Viewer) {
   const hasOwner = listing.ownerId !== null;
   const isOwner = hasOwner && listing.ownerId === viewer?.id;
   const isVisitor = listing.status === 'approved' && !isOwner;
@@ -28,7 +37,7 @@ export function getListingPermissions(
     canMessage: isVisitor && hasOwner && listing.kind !== 'contact',
     canReport: isVisitor,
     canClaim: isVisitor && !hasOwner,
-    canEdit: isOwner || (!hasOwner && viewer?.role === 'moderator'),
+    canEdit: canEditListing(listing, viewer),
   };
 }
 

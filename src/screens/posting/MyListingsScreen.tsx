@@ -1,0 +1,64 @@
+import { AsyncContent } from '../../components/AsyncContent';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { ScreenProps } from '../../navigation/types';
+import { AccountGate } from '../common/AccountGate';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { OwnedListingCard } from './OwnedListingCard';
+import { useListingAction } from './useListingAction';
+import { useListingsByOwner } from './useListingsByOwner';
+
+function OwnedListings({ ownerId }: { ownerId: string }) {
+  const { t } = useFormatter();
+  const listings = useListingsByOwner(ownerId);
+  const getButtonProps = useListingAction();
+  return (
+    <AsyncContent state={listings} errorTitle={t('posting.loadFailed')}>
+      {items => (
+        <CardList
+          items={items}
+          getKey={listing => listing.id}
+          renderItem={listing => (
+            <OwnedListingCard
+              listing={listing}
+              getButtonProps={getButtonProps}
+            />
+          )}
+          empty={
+            <EmptyState
+              icon="storefront"
+              title={t('posting.mine.empty')}
+              message={t('posting.mine.emptyHint')}
+            />
+          }
+          onRefresh={listings.refetch}
+          onEndReached={listings.loadNextPage}
+        />
+      )}
+    </AsyncContent>
+  );
+}
+
+export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
+  const { t } = useFormatter();
+  return (
+    <Screen
+      title={t('posting.mine.title')}
+      banner={<OfflineBanner reason={t('posting.offline')} />}
+      footer={
+        <Button
+          label={t('home.post')}
+          icon="add"
+          onPress={() => navigation.navigate('ListingEditor')}
+        />
+      }
+    >
+      <AccountGate icon="storefront" message={t('posting.mine.signedOut')}>
+        {user => <OwnedListings key={user.id} ownerId={user.id} />}
+      </AccountGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,156 @@
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { SummaryRow } from '../../components/SummaryRow';
+import { getModerationHold } from '../../domain/listings/listing';
+import { isBookableKind } from '../../domain/listings/permissions';
+import {
+  getEditableValues,
+  type StoredListing,
+} from '../../domain/posting/storedListing';
+import { canOwnerResume } from '../../domain/posting/transitions';
+import { getCategoryAppearance, useCategory } from '../../hooks/useDirectory';
+import { useNow } from '../../hooks/useNow';
+import { joinDetails } from '../../i18n/formatter';
+import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Thumbnail } from '../common/Photo';
+import { ListingStatusBadge } from './ListingStatusBadge';
+import type { GetActionButtonProps } from './useListingAction';
+import { useOwnerActions } from './useOwnerActions';
+
+const STATUS_ACTION_ICONS = {
+  pause: 'pause-outline',
+  resume: 'play-outline',
+  withdraw: 'arrow-undo-outline',
+} as const;
+
+function getStatusActionName(listing: StoredListing) {
+  if (canOwnerResume(listing)) {
+    return 'resume';
+  }
+  if (listing.status === 'approved') {
+    return 'pause';
+  }
+  return listing.status === 'pending' ? 'withdraw' : null;
+}
+
+function StatusExplanation({ listing }: { listing: StoredListing }) {
+  const { t } = useFormatter();
+  const { status, rejectReason } = listing;
+  if (status === 'approved') {
+    return null;
+  }
+  if (status === 'rejected') {
+    return (
+      <Notice
+        isError
+        icon="alert-circle"
+        message={t('posting.mine.rejectReason', { reason: rejectReason })}
+      />
+    );
+  }
+  const cause =
+    status === 'paused' ? (listing.pausedBy ?? 'moderator') : status;
+  const message = t(`posting.explanations.${cause}`);
+  return cause === getModerationHold(listing) ? (
+    <Notice icon="flag-outline" message={message} />
+  ) : (
+    <AppText variant="small" color="textSecondary">
+      {message}
+    </AppText>
+  );
+}
+
+interface OwnedListingCardProps {
+  listing: StoredListing;
+  getButtonProps: GetActionButtonProps;
+}
+
+export function OwnedListingCard({
+  listing,
+  getButtonProps,
+}: OwnedListingCardProps) {
+  const { t, formatName, formatNumber, formatArea, formatTimeAgo } =
+    useFormatter();
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const values = getEditableValues(listing, formatNumber);
+  const category = useCategory(values.categoryId);
+  const actions = useOwnerActions(listing.id, values);
+  const statusActionName = getStatusActionName(listing);
+  const title = values.title || t('posting.mine.untitled');
+  const params = { listingId: listing.id };
+  const getLabels = (label: string) => ({
+    label,
+    accessibilityLabel: `${label}: ${title}`,
+  });
+
+  return (
+    <Card>
+      <SummaryRow
+        leading={
+          <Thumbnail
+            {...getCategoryAppearance(category)}
+            photoId={values.photos[0]}
+            size={64}
+          />
+        }
+        title={title}
+        subtitle={joinDetails(
+          category && formatName(category),
+          formatArea(values.area),
+          formatTimeAgo(listing.updatedAt, now),
+        )}
+        hasChevron
+        onPress={() =>
+          navigation.navigate(
+            listing.status === 'draft' ? 'ListingEditor' : 'ListingDetail',
+            params,
+          )
+        }
+      >
+        <ListingStatusBadge status={listing.status} />
+      </SummaryRow>
+      <StatusExplanation listing={listing} />
+      <Row align="flex-start">
+        <Row fill wrap>
+          <Button
+            {...getLabels(t('common.edit'))}
+            icon="create-outline"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.navigate('ListingEditor', params)}
+          />
+          {statusActionName && (
+            <Button
+              {...getLabels(t(`posting.mine.${statusActionName}`))}
+              {...getButtonProps(actions[statusActionName])}
+              icon={STATUS_ACTION_ICONS[statusActionName]}
+              variant="secondary"
+              isCompact
+            />
+          )}
+          {listing.status === 'approved' && isBookableKind(values.kind) && (
+            <Button
+              {...getLabels(t('posting.mine.closedDates'))}
+              icon="calendar-outline"
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate('ClosedDates', params)}
+            />
+          )}
+        </Row>
+        <IconButton
+          {...getButtonProps(actions.delete)}
+          icon="trash-outline"
+          label={`${t('common.delete')}: ${title}`}
+          appearance="red"
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { AsyncContent } from '../../../components/AsyncContent';
+import { EmptyState } from '../../../components/EmptyState';
+import { SearchInput } from '../../../components/SearchInput';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { TileGrid, type Tile } from '../../../components/TileGrid';
+import type { Category } from '../../../domain/categories/category';
+import { getChildCategories } from '../../../domain/categories/categoryTree';
+import { matchNames } from '../../../domain/search/matchNames';
+import { useReferenceData } from '../../../hooks/useDirectory';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useCategoryTile } from '../../common/useCategoryTile';
+
+interface CategoryStepProps {
+  /** The step opens inside this category when it has children. */
+  initialParentId?: string;
+  onSelect(category: Category): void;
+}
+
+function CategoryPicker({
+  categories,
+  initialParentId,
+  onSelect,
+}: CategoryStepProps & { categories: Category[] }) {
+  const { t, formatName } = useFormatter();
+  const createCategoryTile = useCategoryTile();
+  const [query, setQuery] = useState('');
+  const [parentId, setParentId] = useState(initialParentId);
+  const isSearching = query.trim() !== '';
+  const hasChildren = ({ id }: Category) =>
+    getChildCategories(categories, id).length > 0;
+  const parent = categories.find(
+    category => category.id === parentId && hasChildren(category),
+  );
+
+  function openCategory(category: Category) {
+    if (hasChildren(category)) {
+      setQuery('');
+      setParentId(category.id);
+    } else {
+      onSelect(category);
+    }
+  }
+
+  function createTile(category: Category): Tile {
+    return {
+      ...createCategoryTile(category),
+      onPress: () => openCategory(category),
+    };
+  }
+
+  function getTiles(): Tile[] {
+    if (isSearching) {
+      return matchNames(categories, query, ({ name, nameEn, synonyms }) => [
+        name,
+        nameEn,
+        ...synonyms,
+      ]).map(createTile);
+    }
+    if (!parent) {
+      return getChildCategories(categories, null).map(createTile);
+    }
+    return [
+      ...getChildCategories(categories, parent.id).map(createTile),
+      {
+        ...createTile(parent),
+        icon: 'ellipsis-horizontal',
+        label: t('posting.editor.otherCategory'),
+        onPress: () => onSelect(parent),
+      },
+    ];
+  }
+
+  const tiles = getTiles();
+  return (
+    <>
+      <SearchInput
+        value={query}
+        onChange={setQuery}
+        placeholder={t('posting.editor.searchCategories')}
+      />
+      {parent && !isSearching && (
+        <SectionHeader
+          title={formatName(parent)}
+          action={{
+            label: t('posting.editor.allCategories'),
+            onPress: () => setParentId(undefined),
+          }}
+        />
+      )}
+      {tiles.length > 0 ? (
+        <TileGrid tiles={tiles} />
+      ) : (
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={t(
+            isSearching ? 'common.noMatches' : 'posting.editor.noCategories',
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+export function CategoryStep(props: CategoryStepProps) {
+  return (
+    <AsyncContent state={useReferenceData('categories')}>
+      {categories => <CategoryPicker {...props} categories={categories} />}
+    </AsyncContent>
+  );
+}

@@ -1,0 +1,146 @@
+import { FormScrollView } from '../../../components/form/FormScrollView';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { isContentApproved } from '../../../domain/posting/transitions';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { OfflineBanner } from '../../common/OfflineBanner';
+import { CategoryStep } from './CategoryStep';
+import { DetailsStep } from './DetailsStep';
+import { EditorFooter } from './EditorFooter';
+import { PhotosStep } from './PhotosStep';
+import { StepHeader, StepProgress } from './StepHeader';
+import { SummaryStep } from './SummaryStep';
+import type { EditorTarget } from './types';
+import { useEditorSteps, type Step } from './useEditorSteps';
+import { useListingForm } from './useListingForm';
+import { useListingSave } from './useListingSave';
+
+/** Tells an owner what to correct, or what submitting will do. */
+function ReviewNotice({
+  listing,
+  step,
+}: Pick<EditorTarget, 'listing'> & { step: Step }) {
+  const { t } = useFormatter();
+  if (listing?.status === 'rejected' && step !== 'summary') {
+    return (
+      <Notice
+        isError
+        icon="alert-circle"
+        message={t('posting.mine.rejectReason', {
+          reason: listing.rejectReason,
+        })}
+      />
+    );
+  }
+  if (listing && isContentApproved(listing.status) && step !== 'photos') {
+    return <Notice message={t('posting.editor.editNeedsReview')} />;
+  }
+  return step === 'summary' ? (
+    <Notice
+      icon="shield-checkmark-outline"
+      message={t('posting.editor.needsReview')}
+    />
+  ) : null;
+}
+
+export function ListingEditor({
+  title,
+  ...target
+}: EditorTarget & { title: string }) {
+  const { t } = useFormatter();
+  const navigation = useAppNavigation();
+  const { requestConfirmation } = useDialogs();
+  const input = useListingForm(target);
+  const { form } = input;
+  const steps = useEditorSteps(form);
+  const { step, goToStep } = steps;
+  const { allowExit } = useDiscardGuard(
+    input.hasChanges && steps.isFirstStep,
+    input.clearUnsentInput,
+  );
+  const save = useListingSave(target.listing?.id ?? null, input, () => {
+    allowExit();
+    navigation.popTo(target.isUnclaimed ? 'UnclaimedListings' : 'MyListings');
+  });
+
+  async function discardRestoredInput() {
+    const isConfirmed = await requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      input.resetInput();
+      steps.resetSteps();
+    }
+  }
+
+  return (
+    <Screen
+      title={title}
+      background="card"
+      banner={<OfflineBanner reason={t('posting.editor.offline')} />}
+      footer={
+        step !== 'category' && (
+          <EditorFooter
+            target={target}
+            steps={steps}
+            save={save}
+            hasChanges={input.hasChanges}
+          />
+        )
+      }
+    >
+      <StepProgress step={step} />
+      <FormScrollView key={step} submitCount={steps.failedAttemptCount}>
+        <StepHeader step={step} />
+        {input.isRestored && step === 'details' && (
+          <Notice
+            icon="time-outline"
+            message={t('posting.editor.restored')}
+            action={{
+              label: t('posting.editor.startOver'),
+              onPress: discardRestoredInput,
+            }}
+          />
+        )}
+        {!target.isUnclaimed && (
+          <ReviewNotice listing={target.listing} step={step} />
+        )}
+        {step === 'category' && (
+          <CategoryStep
+            initialParentId={target.categoryId}
+            onSelect={category => {
+              input.selectCategory(category);
+              goToStep('details');
+            }}
+          />
+        )}
+        {step === 'details' && (
+          <DetailsStep
+            form={form}
+            isUnclaimed={target.isUnclaimed}
+            onChangeCategory={() => goToStep('category')}
+          />
+        )}
+        {step === 'photos' && (
+          <PhotosStep
+            form={form}
+            isUnclaimed={target.isUnclaimed}
+            onUnfinishedChange={steps.setHasUnfinishedUploads}
+          />
+        )}
+        {step === 'summary' && (
+          <SummaryStep
+            content={input.schema.parse(form.getValues())}
+            onEdit={goToStep}
+          />
+        )}
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { isBookableKind } from '../../domain/listings/permissions';
+import {
+  deleteListingContract,
+  saveListingDraftContract,
+} from '../../domain/posting/contracts';
+import type { ListingFormValues } from '../../domain/posting/formValues';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useFormatter } from '../../i18n/useFormatter';
+import { invokeCallable } from '../../services/callables';
+import { setListingPaused } from '../../services/posting';
+import type { ListingAction } from './useListingAction';
+
+/** Describes each write that an owner can start from a listing's card. */
+export function useOwnerActions(
+  listingId: string,
+  values: ListingFormValues,
+): Record<ListingAction['name'], ListingAction> {
+  const { t } = useFormatter();
+  const { clients } = useRuntime();
+  return {
+    pause: {
+      name: 'pause',
+      listingId,
+      successMessage: t('posting.mine.paused'),
+      sendRequest: () => setListingPaused(clients, listingId, true),
+    },
+    resume: {
+      name: 'resume',
+      listingId,
+      successMessage: t('posting.mine.resumed'),
+      sendRequest: () => setListingPaused(clients, listingId, false),
+    },
+    withdraw: {
+      name: 'withdraw',
+      listingId,
+      confirmation: {
+        title: t('posting.withdrawal.title'),
+        message: t('posting.withdrawal.message'),
+        confirmLabel: t('posting.withdrawal.confirm'),
+      },
+      successMessage: t('posting.editor.draftSaved'),
+      sendRequest: () =>
+        invokeCallable(clients, saveListingDraftContract, {
+          listingId,
+          requestId: listingId,
+          values,
+        }),
+    },
+    delete: {
+      name: 'delete',
+      listingId,
+      confirmation: {
+        title: t('posting.deletion.title'),
+        message: t(
+          isBookableKind(values.kind)
+            ? 'posting.deletion.bookableMessage'
+            : 'posting.deletion.message',
+          {
+            title: values.title || t('posting.mine.untitled'),
+          },
+        ),
+        confirmLabel: t('posting.deletion.confirm'),
+        isDestructive: true,
+      },
+      successMessage: t('common.deleted'),
+      sendRequest: () =>
+        invokeCallable(clients, deleteListingContract, { listingId }),
+    },
+  };
+}
