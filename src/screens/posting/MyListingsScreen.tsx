@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useMarkNotificationsSeen } from '../../hooks/useNotifications';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { AccountGate } from '../common/AccountGate';
@@ -15,6 +16,7 @@ function OwnedListings({ ownerId }: { ownerId: string }) {
   const { t } = useFormatter();
   const listings = useListingsByOwner(ownerId);
   const getButtonProps = useListingAction();
+  useMarkNotificationsSeen('listings');
   return (
     <AsyncContent state={listings} errorTitle={t('posting.loadFailed')}>
       {items => (
