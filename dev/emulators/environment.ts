@@ -24,6 +24,8 @@ Object.assign(process.env, DEV_SECRETS, {
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // The optimising JIT costs the Firestore emulator more CPU than it saves on two cores.
   JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+  AUTH_API_KEY: 'emulator',
+  AUTH_API_URL: `http://${EMULATOR_HOST}:${ports.auth}/identitytoolkit.googleapis.com`,
   SMTP_HOST: EMULATOR_HOST,
   SMTP_PORT: String(ports.smsGateway),
   SMTP_REQUIRE_TLS: 'false',

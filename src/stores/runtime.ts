@@ -6,6 +6,7 @@ import { createI18n } from '../i18n/createI18n';
 import type { PlatformAdapters, Unsubscribe } from '../platform/types';
 import { setFirestoreConnected } from '../services/connection';
 import type { FirebaseClients } from '../services/firebaseClients';
+import { startAccountSync } from './accountSync';
 import {
   createConnectionStore,
   selectIsOnline,
@@ -114,6 +115,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     ),
     subscribeInForeground(connection, directory.startSync),
     subscribeInForeground(connection, startClock),
+    startAccountSync(runtime),
     startSession(runtime),
   ];
   const appStateSubscription = AppState.addEventListener('change', appState =>

@@ -1,3 +1,17 @@
+import { deleteDocuments } from '../core/documents';
 import type { ServerFeature } from '../core/feature';
+import { confirmPhone, requestPhoneConfirmationCode } from './confirmPhone';
+import { queryPhonesByUid } from './phoneIndex';
+import { registerAccount } from './registerAccount';
+import { requestSignInCode, signInWithCode } from './signIn';
 
-export const accountsFeature: ServerFeature = {};
+export const accountsFeature: ServerFeature = {
+  callables: [
+    requestSignInCode,
+    signInWithCode,
+    registerAccount,
+    requestPhoneConfirmationCode,
+    confirmPhone,
+  ],
+  accountHooks: { purge: uid => deleteDocuments(queryPhonesByUid(uid)) },
+};

@@ -1,4 +1,8 @@
-import type { Role, User } from '../../../src/domain/accounts/user';
+import {
+  userSchema,
+  type Role,
+  type User,
+} from '../../../src/domain/accounts/user';
 import { AppError } from '../../../src/domain/callables/AppError';
 import { db } from './admin';
 import { toRecord } from './documents';
@@ -20,7 +24,8 @@ export interface Callers {
 export type Access = keyof Callers;
 
 export async function readUser(uid: string): Promise<User | null> {
-  return toRecord<User>(await db.collection('users').doc(uid).get());
+  const user = toRecord<User>(await db.collection('users').doc(uid).get());
+  return user && { ...user, area: userSchema.shape.area.parse(user.area) };
 }
 
 function requireUid(uid: string | null): string {

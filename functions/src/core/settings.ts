@@ -22,6 +22,12 @@ const gatewaySchema = z.object({
   SMS_RECIPIENT_TEMPLATE: z.string().includes('{phone}'),
 });
 
+const authApiSchema = z.object({
+  /** The project's web API key, with which the deletion page checks a password. */
+  AUTH_API_KEY: z.string().min(1),
+  AUTH_API_URL: z.url().default('https://identitytoolkit.googleapis.com'),
+});
+
 const hashKeySchema = z.object({ HASH_KEY: z.string().min(32) });
 
 export function readSmsBudgets() {
@@ -30,6 +36,10 @@ export function readSmsBudgets() {
 
 export function readGatewaySettings() {
   return gatewaySchema.parse(process.env);
+}
+
+export function readAuthApiSettings() {
+  return authApiSchema.parse(process.env);
 }
 
 export function readHashKey(): string {

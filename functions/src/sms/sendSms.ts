@@ -19,6 +19,9 @@ const BUDGET_SETTINGS = {
   notification: 'SMS_BUDGET_NOTIFICATIONS',
 } as const;
 
+/** Has the same code as a gateway failure, so only server code can tell the two apart. */
+export class SmsBudgetError extends AppError {}
+
 interface Sms {
   phone: string;
   text: string;
@@ -55,7 +58,7 @@ async function consumeBudget(quota: Quota, now: number): Promise<void> {
     logger.error(
       `SMS budget ${quota.name} of ${quota.limit} per day is exhausted`,
     );
-    throw new AppError('common.smsUnavailable', 'SMS was not sent');
+    throw new SmsBudgetError('common.smsUnavailable', 'SMS was not sent');
   }
 }
 

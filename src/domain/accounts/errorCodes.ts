@@ -1,1 +1,13 @@
-export type AccountsErrorCode = never;
+export type AccountsErrorCode =
+  | 'accounts.resendTooSoon'
+  | 'accounts.wrongCode'
+  | 'accounts.codeExpired'
+  | 'accounts.codeLocked'
+  | 'accounts.phoneInUse'
+  | 'accounts.phoneSuspended'
+  | 'accounts.signUpExpired'
+  | 'accounts.wrongCredentials'
+  | 'accounts.emailInUse'
+  | 'accounts.weakPassword'
+  | 'accounts.tooManyRequests'
+  | 'accounts.accountDeleted';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { areaIdSchema } from '../geo/areas';
+import { areaIdSchema, HEADQUARTERS_AREA_ID } from '../geo/areas';
 import { LANGUAGES } from '../text/language';
 
 export const ROLES = ['resident', 'moderator', 'support'] as const;
@@ -21,7 +21,8 @@ export const userSchema = z.object({
   name: z.string(),
   /** Null until a code has confirmed a number. */
   phone: z.string().nullable(),
-  area: areaIdSchema,
+  /** The owner writes it directly, and the rules do not know the district's areas. */
+  area: areaIdSchema.catch(HEADQUARTERS_AREA_ID),
   language: z.enum(LANGUAGES),
   mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)),
   role: z.enum(ROLES),
