@@ -1,3 +1,6 @@
 import type { ServerFeature } from '../core/feature';
+import { claimListing, requestClaimCode } from './claimListing';
 
-export const claimsFeature: ServerFeature = {};
+export const claimsFeature: ServerFeature = {
+  callables: [requestClaimCode, claimListing],
+};

@@ -1,1 +1,1 @@
-export type ClaimsErrorCode = never;
+export type ClaimsErrorCode = 'claims.notClaimable';

@@ -1,0 +1,64 @@
+import { AsyncContent } from '../../components/AsyncContent';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import type { Listing } from '../../domain/listings/listing';
+import { getListingPermissions } from '../../domain/listings/permissions';
+import { useListing } from '../../hooks/useListing';
+import { useSession } from '../../hooks/useSession';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { ClaimFlow } from './ClaimFlow';
+
+function ClaimContent({ listing }: { listing: Listing | null }) {
+  const { t } = useFormatter();
+  const navigation = useAppNavigation();
+  const { user } = useSession();
+
+  if (listing && getListingPermissions(listing, user).canClaim) {
+    return <ClaimFlow listing={listing} />;
+  }
+  if (user && listing?.ownerId === user.id) {
+    return (
+      <EmptyState
+        icon="checkmark-circle"
+        tone="green"
+        title={t('claims.done.title')}
+        message={t('claims.done.message', { title: listing.title })}
+        action={{
+          label: t('accounts.menu.myListings'),
+          onPress: () => navigation.replace('MyListings'),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="storefront"
+      tone="neutral"
+      title={t('claims.unavailable.title')}
+      message={t('claims.unavailable.message')}
+      action={{
+        label: t('accounts.contactSupport'),
+        onPress: () => navigation.navigate('Support'),
+      }}
+    />
+  );
+}
+
+export function ClaimListingScreen({ route }: ScreenProps<'ClaimListing'>) {
+  const { t } = useFormatter();
+  const listingQuery = useListing(route.params.listingId);
+  return (
+    <Screen
+      title={t('listing.claim')}
+      background="card"
+      banner={<OfflineBanner reason={t('accounts.offline')} />}
+    >
+      <AsyncContent state={listingQuery}>
+        {listing => <ClaimContent listing={listing} />}
+      </AsyncContent>
+    </Screen>
+  );
+}
