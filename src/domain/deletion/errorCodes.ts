@@ -1,1 +1,1 @@
-export type DeletionErrorCode = never;
+export type DeletionErrorCode = 'deletion.accountNotFound';
