@@ -1,1 +1,2 @@
-export type SchedulesErrorCode = never;
+export type SchedulesErrorCode =
+  'schedules.stopInUse' | 'schedules.unknownStop' | 'schedules.managerNotFound';
