@@ -40,6 +40,7 @@ export function notifyOtherParty(
       type,
       subjectId: booking.id,
       subjectTitle: booking.title,
+      subjectTitleEn: booking.titleEn,
       eventAt: booking.startAt,
       smsDueAt: getSmsDueAt(type, booking.startAt, now),
     },

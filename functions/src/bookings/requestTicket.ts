@@ -6,6 +6,7 @@ import { requestTicketContract } from '../../../src/domain/bookings/contracts';
 import { findStartError } from '../../../src/domain/bookings/period';
 import { isBookingActive } from '../../../src/domain/bookings/status';
 import {
+  createNotRunningError,
   findFareClass,
   findSeatError,
   getTotalFare,
@@ -43,7 +44,7 @@ async function describeTrip(
   const fareClass = findFareClass(trip, fareClassName);
   if (!fareClass && (fareClassName || trip.departure.fareClasses.length > 0)) {
     throw new AppError(
-      'bookings.tripChanged',
+      'bookings.unknownFareClass',
       'fareClassName is not a fare class of the departure',
     );
   }
@@ -97,10 +98,7 @@ async function validateRequest(
   }
   const trip = findTrip(departure, request);
   if (!trip) {
-    throw new AppError(
-      'bookings.tripChanged',
-      `departure does not connect the stops on ${serviceDate}`,
-    );
+    throw createNotRunningError(serviceDate);
   }
   throwIfError(findStartError(trip.departsAt, context.now));
 

@@ -14,7 +14,7 @@ import { bookingSchema } from './booking';
 import { MAX_SEAT_COUNT } from './tickets';
 
 const MAX_PATIENT_AGE = 120;
-const MAX_AFFECTED_BOOKING_COUNT = 2000;
+export const MAX_BOOKING_COUNT_PER_DATE = 2000;
 
 export const noteSchema = createTextSchema(0, MAX_NOTE_LENGTH);
 
@@ -31,6 +31,18 @@ const resourceDateSchema = z.object({
   ]),
   date: isoDateSchema,
 });
+
+const affectedBookingSchema = bookingSchema.pick({
+  id: true,
+  kind: true,
+  requesterName: true,
+  startAt: true,
+  endAt: true,
+  seats: true,
+  status: true,
+});
+
+export type AffectedBooking = z.infer<typeof affectedBookingSchema>;
 
 const bookingIdSchema = z.object({ bookingId: documentIdSchema });
 
@@ -90,17 +102,7 @@ export const previewDateClosureContract = defineContract({
   name: 'previewDateClosure',
   request: resourceDateSchema,
   response: z.object({
-    bookings: z.array(
-      bookingSchema.pick({
-        id: true,
-        kind: true,
-        requesterName: true,
-        startAt: true,
-        endAt: true,
-        seats: true,
-        status: true,
-      }),
-    ),
+    bookings: z.array(affectedBookingSchema),
   }),
 });
 
@@ -109,7 +111,7 @@ export const closeDateContract = defineContract({
   request: resourceDateSchema.extend({
     reason: reasonSchema,
     /** The bookings that the caller has seen. The call fails if it would cancel any other. */
-    bookingIds: z.array(documentIdSchema).max(MAX_AFFECTED_BOOKING_COUNT),
+    bookingIds: z.array(documentIdSchema).max(MAX_BOOKING_COUNT_PER_DATE),
   }),
   response: z.null(),
 });

@@ -1,7 +1,15 @@
 import { AppError } from '../callables/AppError';
 import type { Trip } from '../schedules/timetable';
+import type { IsoDate } from '../time/dhakaTime';
 
 export const MAX_SEAT_COUNT = 10;
+
+export function createNotRunningError(serviceDate: IsoDate): AppError {
+  return new AppError(
+    'bookings.notRunning',
+    `departure does not connect the stops on ${serviceDate}`,
+  );
+}
 
 export function findSeatError(
   seats: number,

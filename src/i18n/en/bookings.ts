@@ -14,18 +14,16 @@ export const bookings = {
   removedListing: 'Removed listing',
   removedAccount: 'Deleted account',
   quotation: '“{{text}}”',
+  offline: 'Bookings can be changed only with a connection.',
   request: {
+    unavailable: 'This cannot be booked in the app',
+    callInstead: 'Call to ask what is free.',
     offline: 'Booking needs a connection, to check what is still free.',
     visit: '{{count}}-minute visit',
-    date: 'Date',
     time: 'Time',
     otherDate: 'Other date',
     dayStates: { full: 'Full', closed: 'Closed' },
-    dayMessages: {
-      full: 'Every slot on this date is taken. Choose another date.',
-      closed: 'This date is closed. Choose another date.',
-      off: 'There are no slots on this date. Choose another date.',
-    },
+    noSlots: 'There are no slots on this date. Choose another date.',
     closedOn: 'Closed on {{date}}.',
     dayPeriods: {
       night: 'Night',
@@ -38,12 +36,19 @@ export const bookings = {
     patientName: 'Patient’s name',
     patientAge: 'Patient’s age in years',
     patientAgeHint: 'For a baby under one year, enter 0.',
+    single: {
+      startDate: 'Date',
+      startTime: 'Time',
+      noteHint: 'Say what you need, and where.',
+    },
     hotel: {
+      noteHint: 'Say how many guests and rooms.',
       startDate: 'Check-in date',
       startTime: 'Arrival time',
       endDate: 'Check-out date',
     },
     rental: {
+      noteHint: 'Say where you start and where you are going.',
       startDate: 'Start date',
       startTime: 'Start time',
       endDate: 'Return date',
@@ -60,10 +65,8 @@ export const bookings = {
   },
   ticket: {
     title: 'Book seats',
-    date: 'Trip date',
     departs: 'Leaves {{stop}}',
     arrives: 'Reaches {{stop}}',
-    notRunning: 'It does not run on this date. Choose another date.',
     fareClass: 'Class',
     seats: 'Seats',
     addSeat: 'Add a seat',
@@ -100,27 +103,28 @@ export const bookings = {
     requester: 'The customer cancelled this booking.',
     provider: 'The provider cancelled this booking.',
   },
-  actions: {
-    accept: 'Accept',
-    accepted: 'Booking accepted',
-    decline: 'Decline',
-    declineTitle: 'Decline this request?',
-    declineConfirm: 'Decline request',
-    declined: 'Request declined',
-    cancel: 'Cancel',
-    cancelTitle: 'Cancel this booking?',
-    cancelMessage:
-      'The provider is told, and your time or seats go to someone else.',
-    cancelConfirm: 'Cancel booking',
-    keep: 'Keep booking',
-    cancelled: 'Booking cancelled',
-    reasonHint: '{{name}} is told, and sees your reason.',
-    reasonSuggestions: [
-      'Fully booked at that time',
-      'Not available that day',
-      'Could not reach you by phone',
-    ],
+  accept: { action: 'Accept', success: 'Booking accepted' },
+  decline: {
+    action: 'Decline',
+    title: 'Decline this request?',
+    confirm: 'Decline request',
+    success: 'Request declined',
   },
+  cancel: {
+    action: 'Cancel',
+    title: 'Cancel this booking?',
+    message:
+      'The provider is told, and someone else can take your time or seats.',
+    confirm: 'Cancel booking',
+    keep: 'Keep booking',
+    success: 'Booking cancelled',
+  },
+  reasonHint: '{{name}} is told, and sees your reason.',
+  reasonPresets: [
+    'Fully booked at that time',
+    'Not available that day',
+    'Could not reach you by phone',
+  ],
   detail: {
     title: 'Booking',
     unavailable: 'This booking is not available',
@@ -128,11 +132,12 @@ export const bookings = {
     referenceCode: 'Reference code',
     starts: 'Starts',
     ends: 'Ends',
-    operator: 'Operator',
-    price: 'To pay the provider',
+    note: 'Note',
+    price: 'Price, paid directly',
     requestedAt: 'Requested',
     requester: 'Customer',
     provider: 'Provider',
+    openListingHint: 'Address, directions and hours',
     openListing: 'View listing',
   },
   inbox: {
@@ -148,10 +153,12 @@ export const bookings = {
       accepted: 'Requests that you accept appear here by day.',
       final: 'Completed, declined and cancelled bookings appear here.',
     },
-    postListing: 'Post a listing',
+    openListings: 'See my listings',
   },
   passengers: {
     title: 'Passenger list',
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
     searchHint: 'Code, name or phone',
     summary: 'Seats accepted: {{accepted}} · pending: {{pending}}',
     empty: 'No passengers on this date',
@@ -161,7 +168,8 @@ export const bookings = {
   },
   closedDates: {
     title: 'Closed dates',
-    hint: 'Take a day off or call off a trip',
+    chooseResource:
+      'Taking a day off, or calling off a trip? Choose what to close.',
     noResources: 'Nothing of yours takes bookings yet',
     noResourcesHint:
       'Once your listing is approved, you can close its dates here.',
@@ -174,7 +182,10 @@ export const bookings = {
     affected_one: 'This booking will be cancelled, and its customer told:',
     affected_other:
       'These {{count}} bookings will be cancelled, and their customers told:',
-    reason: 'Reason',
+    presets: {
+      listing: ['Day off', 'Public holiday', 'Fully booked'],
+      departure: ['Dense fog', 'Bad weather', 'Under repair'],
+    },
     reasonHint: 'Everyone who looks at this date sees the reason.',
     confirm: 'Close this date',
     closed: 'Date closed',
@@ -182,9 +193,7 @@ export const bookings = {
     reopenLabel: 'Reopen {{date}}',
     reopened: 'The date is open again',
   },
-  reminder: {
-    title: 'Your booking is coming up',
-  },
+  reminderTitle: 'Your booking is coming up',
   errors: {
     tooSoon: 'Choose a time at least 1 hour from now.',
     tooFar: 'Choose a date within the next {{limit}} days.',
@@ -195,7 +204,8 @@ export const bookings = {
     outsideHours: 'The visiting hours have changed. Choose another time.',
     slotTaken: 'This slot was just taken. Choose another time.',
     dateClosed: 'The provider has closed this date. Choose another date.',
-    tripChanged: 'The schedule has changed. Choose the trip again.',
+    notRunning: 'It does not run on this date. Choose another date.',
+    unknownFareClass: 'The classes have changed. Choose your class again.',
     noSeats: 'No seats are left on this date.',
     tooFewSeats: 'Not enough seats. Seats left: {{limit}}.',
     duplicateTicket:

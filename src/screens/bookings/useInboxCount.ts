@@ -1,3 +1,6 @@
+import { useSession } from '../../hooks/useSession';
+import { usePendingCount } from './usePendingCount';
+
 export function useInboxCount(): number {
-  return 0;
+  return usePendingCount(useSession().user?.id ?? null);
 }

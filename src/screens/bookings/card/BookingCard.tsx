@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Divider, Row } from '../../../components/Layout';
+import { isBookingActive } from '../../../domain/bookings/status';
+import { useMarkNotificationsSeen } from '../../../hooks/useNotifications';
+import { useNow } from '../../../hooks/useNow';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { CallButton } from '../../common/CallButton';
+import { getOtherParty } from '../bookingText';
+import { BookingActions } from './BookingActions';
+import { BookingHeader, type BookingProps } from './BookingHeader';
+import { OverlapNotice, PatientAndNote } from './RequestDetails';
+import { AnswerCountdown, Outcome, ReferenceCode } from './StatusDetails';
+
+function ActiveBookingContent(props: BookingProps) {
+  const { booking, viewer } = props;
+  const { name, phone } = getOtherParty(booking, viewer, useFormatter());
+  const isPending = booking.status === 'pending';
+  const needsAnswer = isPending && viewer === 'provider';
+  return (
+    <>
+      {viewer === 'provider' && <PatientAndNote booking={booking} />}
+      {needsAnswer && <OverlapNotice booking={booking} />}
+      <Divider />
+      <Row wrap justify="flex-end">
+        <View style={styles.status}>
+          {isPending ? (
+            <AnswerCountdown {...props} />
+          ) : (
+            <ReferenceCode {...props} />
+          )}
+        </View>
+        <Row style={needsAnswer && styles.fullWidth}>
+          {/* The key resets the buttons' state when the list recycles this card. */}
+          <BookingActions key={booking.id} {...props} />
+          {phone && <CallButton name={name} phone={phone} />}
+        </Row>
+      </Row>
+    </>
+  );
+}
+
+export function BookingCard(props: BookingProps) {
+  const navigation = useAppNavigation();
+  const isActive = isBookingActive(props.booking, useNow());
+  useMarkNotificationsSeen('bookings', props.booking.id);
+  return (
+    <Card>
+      <BookingHeader
+        {...props}
+        onPress={() =>
+          navigation.navigate('BookingDetail', { bookingId: props.booking.id })
+        }
+      />
+      {isActive ? <ActiveBookingContent {...props} /> : <Outcome {...props} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { width: '100%' },
+});

@@ -1,0 +1,92 @@
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { IconTile } from '../../../components/IconTile';
+import { SummaryRow } from '../../../components/SummaryRow';
+import type { Tone } from '../../../config/theme';
+import type {
+  Booking,
+  BookingParty,
+  BookingStatus,
+} from '../../../domain/bookings/booking';
+import { getCurrentStatus } from '../../../domain/bookings/status';
+import { TRANSPORT_MODES } from '../../../domain/schedules/schedule';
+import {
+  getCategoryAppearance,
+  useCategory,
+} from '../../../hooks/useDirectory';
+import { useNow } from '../../../hooks/useNow';
+import { joinDetails } from '../../../i18n/formatter';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { MODE_APPEARANCES } from '../../common/modeAppearances';
+import {
+  formatBookingTitle,
+  formatPeriod,
+  formatRequesterName,
+} from '../bookingText';
+
+const STATUS_TONES: Record<BookingStatus, Tone> = {
+  pending: 'amber',
+  accepted: 'green',
+  declined: 'red',
+  cancelled: 'neutral',
+  completed: 'blue',
+  expired: 'neutral',
+};
+
+export interface BookingProps {
+  booking: Booking;
+  /** The party that the signed-in user is. */
+  viewer: BookingParty;
+}
+
+export function StatusBadge({ status }: { status: BookingStatus }) {
+  const { t } = useFormatter();
+  return (
+    <Badge
+      label={t(`bookings.statuses.${status}`)}
+      tone={STATUS_TONES[status]}
+    />
+  );
+}
+
+/** A requester sees what they booked first; a provider sees who booked it. */
+export function BookingHeader({
+  booking,
+  viewer,
+  onPress,
+}: BookingProps & { onPress?(): void }) {
+  const formatter = useFormatter();
+  const now = useNow();
+  const category = useCategory(booking.categoryId);
+  const mode = TRANSPORT_MODES.find(value => value === booking.kind);
+  const appearance = mode
+    ? MODE_APPEARANCES[mode]
+    : getCategoryAppearance(category);
+  const title = formatBookingTitle(booking, formatter);
+  const { trip } = booking;
+  const details = joinDetails(
+    viewer === 'provider' && title,
+    trip && formatter.formatText(booking.title, booking.titleEn),
+    trip?.fareClass && formatter.formatName(trip.fareClass),
+  );
+
+  return (
+    <SummaryRow
+      leading={<IconTile {...appearance} size={44} />}
+      title={
+        viewer === 'provider' ? formatRequesterName(booking, formatter) : title
+      }
+      trailing={<StatusBadge status={getCurrentStatus(booking, now)} />}
+      onPress={onPress}
+    >
+      <AppText variant="captionStrong" color="textSecondary">
+        {formatPeriod(booking, now, formatter)}
+      </AppText>
+      {!!details && (
+        <AppText variant="caption" color="textCaption">
+          {details}
+        </AppText>
+      )}
+    </SummaryRow>
+  );
+}

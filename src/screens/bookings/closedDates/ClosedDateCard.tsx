@@ -1,0 +1,55 @@
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { SummaryRow } from '../../../components/SummaryRow';
+import type {
+  Availability,
+  BookingResource,
+} from '../../../domain/bookings/availability';
+import { reopenDateContract } from '../../../domain/bookings/contracts';
+import { useCallableMutation } from '../../../hooks/useCallable';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
+import { useFormatter } from '../../../i18n/useFormatter';
+
+interface ClosedDateCardProps {
+  resource: BookingResource;
+  availability: Availability;
+}
+
+export function ClosedDateCard({
+  resource,
+  availability: { date, closureReason },
+}: ClosedDateCardProps) {
+  const { t, formatRelativeDate } = useFormatter();
+  const { showToast, showError } = useDialogs();
+  const isOnline = useIsOnline();
+  const dateText = formatRelativeDate(date, useNow());
+  const reopening = useCallableMutation(reopenDateContract, {
+    onSuccess: () => showToast(t('bookings.closedDates.reopened')),
+    onError: showError,
+  });
+  return (
+    <Card>
+      <SummaryRow
+        leading={<IconTile icon="mdi:calendar-remove-outline" tone="red" />}
+        title={dateText}
+        subtitle={closureReason ?? undefined}
+        trailing={
+          <Button
+            label={t('bookings.closedDates.reopen')}
+            accessibilityLabel={t('bookings.closedDates.reopenLabel', {
+              date: dateText,
+            })}
+            variant="link"
+            isCompact
+            isLoading={reopening.isPending}
+            isDisabled={!isOnline}
+            onPress={() => reopening.mutate({ resource, date })}
+          />
+        }
+      />
+    </Card>
+  );
+}
