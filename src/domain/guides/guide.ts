@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Category } from '../categories/category';
+import { getSubtreeIds } from '../categories/categoryTree';
 import {
   createTextSchema,
   documentIdSchema,
@@ -17,7 +19,7 @@ const officeSchema = createTextSchema(0, 200).default('');
 
 export const guideSchema = z.object({
   id: documentIdSchema,
-  /** The guide is shown at the top of this category and of its parent. */
+  /** The guide is shown at the top of this category, its parent and its children. */
   categoryId: documentIdSchema,
   ...nameFields,
   steps: z.array(guideStepSchema).min(1).max(MAX_STEP_COUNT),
@@ -34,3 +36,17 @@ export const guideSchema = z.object({
 });
 
 export type Guide = z.infer<typeof guideSchema>;
+
+export function getCategoryGuides(
+  guides: Guide[],
+  categories: Category[],
+  category: Category,
+): Guide[] {
+  const subtreeIds = getSubtreeIds(categories, category.id);
+  return guides
+    .filter(
+      ({ categoryId }) =>
+        subtreeIds.has(categoryId) || categoryId === category.parentId,
+    )
+    .sort((a, b) => a.sort - b.sort);
+}
