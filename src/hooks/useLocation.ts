@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { findNearestArea, type AreaId } from '../domain/geo/areas';
+import type { Coordinates } from '../domain/geo/coordinates';
 import {
   getAreaOrdering,
   getPinDistance,
@@ -49,10 +50,17 @@ export function useOrdering(isNearestFirst = true): Ordering {
   );
 }
 
-/** Returns the record's area and, when both positions are known, its distance. */
-export function useLocationText(record: Locatable): string {
+/** Returns the record's area and its distance, if known, from `origin` (by default the device). */
+export function useLocationText(
+  record: Locatable,
+  origin?: Coordinates | null,
+): string {
   const { formatArea, formatDistance } = useFormatter();
-  const distanceMeters = getPinDistance(usePosition(), record);
+  const position = usePosition();
+  const distanceMeters = getPinDistance(
+    origin === undefined ? position : origin,
+    record,
+  );
   return joinDetails(
     formatArea(record.area),
     distanceMeters !== null && formatDistance(distanceMeters),

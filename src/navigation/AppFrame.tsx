@@ -7,6 +7,7 @@ import { useFormatter } from '../i18n/useFormatter';
 import { usePlatformAdapters } from '../platform/PlatformContext';
 import { BookingReminders } from '../screens/bookings/BookingReminders';
 import { DialogHost } from '../screens/common/DialogHost';
+import { EventReminders } from '../screens/content/events/EventReminders';
 import { LocalNotifications } from '../screens/notifications/LocalNotifications';
 import { RootNavigator } from './RootNavigator';
 
@@ -33,6 +34,7 @@ export function AppFrame() {
           <DialogHost />
           <LocalNotifications />
           <BookingReminders />
+          <EventReminders />
           <datePicker.Host />
         </ErrorBoundary>
       </View>

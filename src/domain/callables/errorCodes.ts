@@ -2,7 +2,6 @@ import type { AccountsErrorCode } from '../accounts/errorCodes';
 import type { BloodErrorCode } from '../blood/errorCodes';
 import type { BookingsErrorCode } from '../bookings/errorCodes';
 import type { ClaimsErrorCode } from '../claims/errorCodes';
-import type { ContentErrorCode } from '../content/errorCodes';
 import type { DeletionErrorCode } from '../deletion/errorCodes';
 import type { MatrimonyErrorCode } from '../matrimony/errorCodes';
 import type { MessagesErrorCode } from '../messages/errorCodes';
@@ -40,5 +39,4 @@ export type ErrorCode =
   | NotificationsErrorCode
   | BloodErrorCode
   | MatrimonyErrorCode
-  | MessagesErrorCode
-  | ContentErrorCode;
+  | MessagesErrorCode;

@@ -1,5 +1,12 @@
 import type { Category } from './category';
 
+/** The starter categories whose listings other screens show. */
+export const LINKED_CATEGORY_IDS = {
+  ambulances: 'ambulance-rental',
+  restaurants: 'food',
+  hotels: 'lodging',
+};
+
 /** Returns the children of `parentId` by `sort`. Null returns the top-level categories. */
 export function getChildCategories(
   categories: readonly Category[],

@@ -23,10 +23,3 @@ export const eventSchema = z.object({
 });
 
 export type Event = z.infer<typeof eventSchema>;
-
-/** Returns the events that have not started at `now`, soonest first. */
-export function getUpcomingEvents(events: Event[], now: number): Event[] {
-  return events
-    .filter(event => event.startsAt >= now)
-    .sort((a, b) => a.startsAt - b.startsAt);
-}

@@ -22,7 +22,6 @@ export const home: typeof english.home = {
   emergencyHint: 'পুলিশ, ফায়ার সার্ভিস, অ্যাম্বুলেন্স',
   upcomingEvents: 'আসন্ন অনুষ্ঠান',
   categoriesFailed: 'সেবার তালিকা নামাতে একবার ইন্টারনেট চালু করুন।',
-  eventTypes: { cinema: 'সিনেমা', event: 'অনুষ্ঠান', concert: 'কনসার্ট' },
 };
 
 export const services: typeof english.services = {
@@ -51,7 +50,6 @@ export const category: typeof english.category = {
   noMatches: 'এই ফিল্টারে কিছু মেলেনি',
   noMatchesHint: 'কোনো ফিল্টার তুলে দিন বা অন্য এলাকা বেছে নিন।',
   clearFilters: 'ফিল্টার তুলে দিন',
-  removed: 'এই বিভাগটি আর নেই',
   price: 'দাম',
   minPrice: 'সর্বনিম্ন দাম',
   maxPrice: 'সর্বোচ্চ দাম',

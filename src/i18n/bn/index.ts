@@ -63,6 +63,5 @@ export const bn = {
     blood: blood.errors,
     matrimony: matrimony.errors,
     messages: messages.errors,
-    content: content.errors,
   },
 };

@@ -20,7 +20,6 @@ export const home = {
   emergencyHint: 'Police, fire service, ambulance',
   upcomingEvents: 'Upcoming events',
   categoriesFailed: 'Connect to the internet once to download the services.',
-  eventTypes: { cinema: 'Cinema', event: 'Event', concert: 'Concert' },
 };
 
 export const services = {
@@ -49,7 +48,6 @@ export const category = {
   noMatches: 'Nothing matches these filters',
   noMatchesHint: 'Remove a filter or choose another area.',
   clearFilters: 'Clear filters',
-  removed: 'This category has been removed',
   price: 'Price',
   minPrice: 'Lowest price',
   maxPrice: 'Highest price',

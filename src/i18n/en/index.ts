@@ -63,6 +63,5 @@ export const en = {
     blood: blood.errors,
     matrimony: matrimony.errors,
     messages: messages.errors,
-    content: content.errors,
   },
 };

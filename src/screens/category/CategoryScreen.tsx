@@ -10,25 +10,24 @@ import type { Category } from '../../domain/categories/category';
 import { getChildCategories } from '../../domain/categories/categoryTree';
 import {
   getCategoryAppearance,
-  useCategory,
   useReferenceData,
 } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { CachedRecord } from '../common/CachedRecord';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { PostListingCard } from '../common/PostListingCard';
+import { CategoryGuides } from '../content/guides/CategoryGuides';
 import { CategoryFilters } from './CategoryFilters';
 import { CategoryResults, type ResultsView } from './CategoryResults';
 import { DEFAULT_QUERY, useCategoryListings } from './useCategoryListings';
 
-function CategoryContent({
-  category,
-  subcategories,
-}: {
-  category: Category;
-  subcategories: Category[];
-}) {
+function CategoryContent({ category }: { category: Category }) {
+  const subcategories = getChildCategories(
+    useReferenceData('categories').data ?? [],
+    category.id,
+  );
   const { t, formatName } = useFormatter();
   const navigation = useAppNavigation();
   const [selectedId, setSelectedId] = useState(category.id);
@@ -118,6 +117,7 @@ function CategoryContent({
             summaries={summaries}
             view={view}
             onViewChange={setView}
+            header={<CategoryGuides category={selectedCategory} />}
             footer={<PostListingCard categoryId={selectedCategory.id} />}
             empty={emptyState}
           />
@@ -127,34 +127,16 @@ function CategoryContent({
   );
 }
 
-export function CategoryScreen({ route, navigation }: ScreenProps<'Category'>) {
+export function CategoryScreen({ route }: ScreenProps<'Category'>) {
   const { t } = useFormatter();
-  const categories = useReferenceData('categories');
-  const category = useCategory(route.params.categoryId);
-  if (category) {
-    return (
-      <CategoryContent
-        key={category.id}
-        category={category}
-        subcategories={getChildCategories(categories.data ?? [], category.id)}
-      />
-    );
-  }
   return (
-    <Screen title={t('tabs.Services')} banner={<OfflineBanner />}>
-      <AsyncContent state={categories}>
-        {() => (
-          <EmptyState
-            icon="grid"
-            title={t('category.removed')}
-            action={{
-              label: t('services.browse'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
-            }}
-          />
-        )}
-      </AsyncContent>
-    </Screen>
+    <CachedRecord
+      collection="categories"
+      recordId={route.params.categoryId}
+      title={t('tabs.Services')}
+    >
+      {category => <CategoryContent key={category.id} category={category} />}
+    </CachedRecord>
   );
 }
 

@@ -2,26 +2,57 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import type { IconAppearance } from '../../components/IconTile';
+import { Column } from '../../components/Layout';
 import { SummaryRow } from '../../components/SummaryRow';
-import { colors, radii, type Tone } from '../../config/theme';
+import { colors, radii } from '../../config/theme';
 import type { Event, EventType } from '../../domain/events/event';
+import { getEventPhase } from '../../domain/events/timing';
 import {
   getDateParts,
   getDhakaDate,
   getDhakaTime,
 } from '../../domain/time/dhakaTime';
+import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-const EVENT_TONES: Record<EventType, Tone> = {
-  cinema: 'blue',
-  event: 'violet',
-  concert: 'pink',
+export const EVENT_APPEARANCES: Record<EventType, IconAppearance> = {
+  cinema: { icon: 'film', tone: 'blue' },
+  event: { icon: 'ticket', tone: 'violet' },
+  concert: { icon: 'musical-notes', tone: 'pink' },
 };
 
-export function EventRow({ event }: { event: Event }) {
-  const { t, formatDigits, formatMonth, formatText, formatTime } =
-    useFormatter();
+export function EventBadges({ event }: { event: Event }) {
+  const { t } = useFormatter();
+  const phase = getEventPhase(event, useNow());
+  return (
+    <>
+      <Badge
+        tone={EVENT_APPEARANCES[event.type].tone}
+        label={t(`content.events.types.${event.type}`)}
+      />
+      {phase !== 'upcoming' && (
+        <Badge
+          tone={phase === 'started' ? 'green' : 'neutral'}
+          label={t(`content.events.${phase}`)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Opens the event's detail screen unless `onPress` is given. */
+export function EventRow({
+  event,
+  onPress,
+}: {
+  event: Event;
+  onPress?(): void;
+}) {
+  const navigation = useAppNavigation();
+  const { formatDigits, formatMonth, formatText, formatTime } = useFormatter();
   const { day, month } = getDateParts(getDhakaDate(event.startsAt));
   return (
     <Card>
@@ -50,10 +81,13 @@ export function EventRow({ event }: { event: Event }) {
           formatTime(getDhakaTime(event.startsAt)),
         )}
         trailing={
-          <Badge
-            tone={EVENT_TONES[event.type]}
-            label={t(`home.eventTypes.${event.type}`)}
-          />
+          <Column gap="xs" align="flex-end" style={styles.badges}>
+            <EventBadges event={event} />
+          </Column>
+        }
+        onPress={
+          onPress ??
+          (() => navigation.navigate('EventDetail', { eventId: event.id }))
         }
       />
     </Card>
@@ -61,6 +95,7 @@ export function EventRow({ event }: { event: Event }) {
 }
 
 const styles = StyleSheet.create({
+  badges: { flexShrink: 1 },
   date: {
     minWidth: 60,
     minHeight: 64,

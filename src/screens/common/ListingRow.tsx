@@ -4,8 +4,10 @@ import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
 import { SummaryRow } from '../../components/SummaryRow';
 import { tones } from '../../config/theme';
+import type { Coordinates } from '../../domain/geo/coordinates';
 import type { ListingSummary } from '../../domain/listingIndex/summary';
 import { getCategoryAppearance, useCategory } from '../../hooks/useDirectory';
+import { useLocationText } from '../../hooks/useLocation';
 import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -13,7 +15,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CallButton } from './CallButton';
 import { describeAvailability, formatListingPrice } from './listingText';
 import { Thumbnail } from './Photo';
-import { useLocationText } from '../../hooks/useLocation';
 
 function AvailabilityAndPrice({ summary }: { summary: ListingSummary }) {
   const formatter = useFormatter();
@@ -42,6 +43,8 @@ interface ListingRowProps {
   summary: ListingSummary;
   /** One detail line instead of three, for lists that mix categories. */
   isCompact?: boolean;
+  /** Where distances are measured from, if not from the device. */
+  origin?: Coordinates | null;
   /** Called before the listing opens. */
   onOpen?(): void;
 }
@@ -49,12 +52,13 @@ interface ListingRowProps {
 export const ListingRow = memo(function ListingRowContent({
   summary,
   isCompact,
+  origin,
   onOpen,
 }: ListingRowProps) {
   const { t, formatName } = useFormatter();
   const navigation = useAppNavigation();
   const category = useCategory(summary.categoryId);
-  const locationText = useLocationText(summary);
+  const locationText = useLocationText(summary, origin);
   const categoryName = category && formatName(category);
   const { speciality, designation, offerType, jobType } = summary.attrs;
 

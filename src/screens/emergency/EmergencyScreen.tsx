@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { CardList } from '../../components/CardList';
 import { Chip, ChipRow } from '../../components/Chip';
+import { LinkCard } from '../../components/LinkCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -11,6 +12,7 @@ import {
 } from '../../domain/contacts/emergencyContact';
 import { useReferenceData } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ContactRow, PhoneRow } from '../common/ContactRow';
 import { ListingRow } from '../common/ListingRow';
 import { LocationPrompt } from '../common/LocationPrompt';
@@ -24,6 +26,7 @@ export function EmergencyScreen() {
   const { data, error, cachedAt, refetch } =
     useReferenceData('emergencyContacts');
   const [contactType, setContactType] = useState<ContactType | null>(null);
+  const navigation = useAppNavigation();
   const rows = useEmergencyRows(contactType);
 
   function renderRow(row: EmergencyRow) {
@@ -64,6 +67,14 @@ export function EmergencyScreen() {
                 />
               ))}
             </ChipRow>
+            {contactType === 'admin' && (
+              <LinkCard
+                icon="map"
+                tone="violet"
+                title={t('content.administration.byArea')}
+                onPress={() => navigation.navigate('Administration')}
+              />
+            )}
             {!!data?.length && <LocationPrompt />}
             {!data && !error && <SkeletonCard />}
             {!data && error && (

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { district } from '../../config/district';
+import { LINKED_CATEGORY_IDS } from '../../domain/categories/categoryTree';
 import type {
   ContactType,
   EmergencyContact,
@@ -9,8 +10,6 @@ import { sortByLocation } from '../../domain/geo/ranking';
 import type { ListingSummary } from '../../domain/listingIndex/summary';
 import { useListingIndex, useReferenceData } from '../../hooks/useDirectory';
 import { useOrdering } from '../../hooks/useLocation';
-
-const AMBULANCE_CATEGORY_ID = 'ambulance-rental';
 
 type Heading =
   'nearestFirst' | 'byArea' | 'moreContacts' | 'forHire' | 'helplines';
@@ -57,7 +56,7 @@ export function useEmergencyRows(
     const ambulances =
       contactType === 'ambulance'
         ? summaries?.filter(
-            ({ categoryId }) => categoryId === AMBULANCE_CATEGORY_ID,
+            ({ categoryId }) => categoryId === LINKED_CATEGORY_IDS.ambulances,
           )
         : [];
 

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors, radii, spacing } from '../../config/theme';
-import { getUpcomingEvents } from '../../domain/events/event';
+import { getUpcomingEvents } from '../../domain/events/timing';
 import { useReferenceData } from '../../hooks/useDirectory';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';

@@ -3,6 +3,10 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  type QueryConstraint,
 } from 'firebase/firestore';
 import {
   MANIFEST_PATH,
@@ -45,6 +49,11 @@ export interface Dataset<Row> {
   decodePiece(entry: CacheEntry): Row[];
 }
 
+/** Events accumulate without limit, so a phone keeps only the latest ones. */
+const DOWNLOAD_CONSTRAINTS: Partial<
+  Record<ReferenceCollection, QueryConstraint[]>
+> = { events: [orderBy('startsAt', 'desc'), limit(100)] };
+
 export function createReferenceDataset<Name extends ReferenceCollection>(
   { firestore }: FirebaseClients,
   name: Name,
@@ -57,7 +66,12 @@ export function createReferenceDataset<Name extends ReferenceCollection>(
     },
     async downloadPiece(_pieceId, version) {
       const records = toRecords(
-        await getDocsFromServer(collection(firestore, name)),
+        await getDocsFromServer(
+          query(
+            collection(firestore, name),
+            ...(DOWNLOAD_CONSTRAINTS[name] ?? []),
+          ),
+        ),
       );
       // A record that only a later release understands must not hide the others.
       const validRecords = records.filter(

@@ -14,6 +14,13 @@ import {
   drawStage,
   drawTwinRoom,
 } from './interiors';
+import {
+  drawDomedMosque,
+  drawManor,
+  drawMemorial,
+  drawRiverbank,
+  drawSpires,
+} from './landmarks';
 import { drawLand, drawRiver } from './scenery';
 import { RED, WHITE } from './shapes';
 import {
@@ -45,6 +52,11 @@ const ILLUSTRATIONS = {
   land: drawLand(),
   laptop: drawLaptop(),
   livingRoom: drawLivingRoom(),
+  domedMosque: drawDomedMosque(),
+  manor: drawManor(),
+  memorial: drawMemorial(),
+  riverbank: drawRiverbank(),
+  spires: drawSpires(),
   microbus: drawMicrobus(),
   mosque: drawMosque(),
   parlour: drawParlour(),

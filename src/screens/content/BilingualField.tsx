@@ -1,0 +1,31 @@
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import type { ControlledFieldProps } from '../../components/form/Field';
+import { TextField } from '../../components/form/TextField';
+import { useFormatter } from '../../i18n/useFormatter';
+
+interface BilingualFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends ControlledFieldProps<Values, Output> {
+  englishName: FieldPath<Values>;
+  multiline?: boolean;
+}
+
+/** A text field followed by its optional English version. */
+export function BilingualField<Values extends FieldValues, Output>({
+  englishName,
+  ...props
+}: BilingualFieldProps<Values, Output>) {
+  const { t } = useFormatter();
+  return (
+    <>
+      <TextField {...props} />
+      <TextField
+        {...props}
+        name={englishName}
+        label={t('content.inEnglish', { label: props.label })}
+        isOptional
+      />
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { useController } from 'react-hook-form';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { SelectField } from '../../../components/form/SelectField';
+import { SwitchRow } from '../../../components/form/SwitchField';
+import { TextField } from '../../../components/form/TextField';
+import {
+  CONTACT_TYPES,
+  emergencyContactSchema,
+} from '../../../domain/contacts/emergencyContact';
+import { useAreaOptions } from '../../../hooks/useAreaOptions';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ScreenProps } from '../../../navigation/types';
+import { usePlatformAdapters } from '../../../platform/PlatformContext';
+import { PinField } from '../../common/PinField';
+import { RecordForm } from '../../editors/RecordForm';
+import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
+import { BilingualField } from '../BilingualField';
+import { describeConfirmation } from './describeConfirmation';
+
+function ContactForm({ target }: { target: EditTarget<'emergencyContacts'> }) {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { clock } = usePlatformAdapters();
+  const { id, record } = target;
+  const form = useSchemaForm(
+    emergencyContactSchema,
+    record ?? {
+      id,
+      type: undefined,
+      name: '',
+      nameEn: '',
+      phone: '',
+      area: null,
+      lat: null,
+      lng: null,
+      confirmedAt: null,
+    },
+  );
+  const { control } = form;
+  const confirmedAt = useController({ control, name: 'confirmedAt' });
+  const areaOptions = [
+    { value: null, label: t('common.districtWide') },
+    ...useAreaOptions(),
+  ];
+
+  return (
+    <RecordForm target={target} form={form}>
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('content.type')}
+        options={CONTACT_TYPES.map(value => ({
+          value,
+          label: t(`emergency.types.${value}`),
+        }))}
+      />
+      <BilingualField
+        control={control}
+        name="name"
+        englishName="nameEn"
+        label={t('content.name')}
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('content.contacts.phone')}
+        hint={t('content.contacts.phoneHint')}
+        icon="call-outline"
+        inputMode="tel"
+      />
+      <SwitchRow
+        label={t('content.contacts.confirmToday')}
+        hint={record ? describeConfirmation(record, formatter) : undefined}
+        value={confirmedAt.fieldState.isDirty}
+        onChange={isConfirmed =>
+          confirmedAt.field.onChange(
+            isConfirmed ? clock.now() : (record?.confirmedAt ?? null),
+          )
+        }
+      />
+      <SelectField
+        control={control}
+        name="area"
+        label={t('common.area')}
+        options={areaOptions}
+      />
+      <PinField
+        control={control}
+        label={t('content.pin')}
+        isOptional
+        areaId={form.watch('area')}
+      />
+    </RecordForm>
+  );
+}
+
+export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
+  const { t } = useFormatter();
+  const recordId = route.params?.recordId;
+  return (
+    <RecordLoader
+      collection="emergencyContacts"
+      recordId={recordId}
+      title={t(recordId ? 'content.contacts.edit' : 'content.contacts.add')}
+    >
+      {target => <ContactForm target={target} />}
+    </RecordLoader>
+  );
+}

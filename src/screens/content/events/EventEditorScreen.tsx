@@ -1,0 +1,107 @@
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { DateField, TimeField } from '../../../components/form/DateTimeFields';
+import { TextField } from '../../../components/form/TextField';
+import { EVENT_TYPES, eventSchema } from '../../../domain/events/event';
+import {
+  clockTimeSchema,
+  getDhakaDate,
+  getDhakaTime,
+  isoDateSchema,
+  toTimestamp,
+} from '../../../domain/time/dhakaTime';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useFormatter } from '../../../i18n/useFormatter';
+import type { ScreenProps } from '../../../navigation/types';
+import { RecordForm } from '../../editors/RecordForm';
+import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
+import { BilingualField } from '../BilingualField';
+
+const eventFormSchema = eventSchema
+  .omit({ startsAt: true })
+  .extend({ date: isoDateSchema, time: clockTimeSchema })
+  .transform(({ date, time, ...event }) => ({
+    ...event,
+    startsAt: toTimestamp(date, time),
+  }));
+
+function EventForm({ target }: { target: EditTarget<'events'> }) {
+  const { t } = useFormatter();
+  const { id, record } = target;
+  const form = useSchemaForm(
+    eventFormSchema,
+    record
+      ? {
+          ...record,
+          date: getDhakaDate(record.startsAt),
+          time: getDhakaTime(record.startsAt),
+        }
+      : {
+          id,
+          type: 'event',
+          title: '',
+          titleEn: '',
+          venue: '',
+          venueEn: '',
+          date: '',
+          time: '',
+          details: '',
+        },
+  );
+  const { control } = form;
+  return (
+    <RecordForm target={target} form={form}>
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('content.type')}
+        options={EVENT_TYPES.map(value => ({
+          value,
+          label: t(`content.events.types.${value}`),
+        }))}
+      />
+      <BilingualField
+        control={control}
+        name="title"
+        englishName="titleEn"
+        label={t('content.events.title')}
+      />
+      <DateField
+        control={control}
+        name="date"
+        label={t('content.events.date')}
+      />
+      <TimeField
+        control={control}
+        name="time"
+        label={t('content.events.time')}
+      />
+      <BilingualField
+        control={control}
+        name="venue"
+        englishName="venueEn"
+        label={t('content.events.venue')}
+      />
+      <TextField
+        control={control}
+        name="details"
+        label={t('content.events.details')}
+        isOptional
+        multiline
+      />
+    </RecordForm>
+  );
+}
+
+export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
+  const { t } = useFormatter();
+  const recordId = route.params?.recordId;
+  return (
+    <RecordLoader
+      collection="events"
+      recordId={recordId}
+      title={t(recordId ? 'content.events.edit' : 'content.events.add')}
+    >
+      {target => <EventForm target={target} />}
+    </RecordLoader>
+  );
+}
