@@ -14,6 +14,8 @@ interface SummaryRowProps {
   children?: ReactNode;
   /** Outside the pressable part, so that a screen reader reaches a button placed here. */
   trailing?: ReactNode;
+  /** A badge at the end of the pressable part. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
   onPress?(): void;
 }
@@ -25,6 +27,7 @@ export function SummaryRow({
   subtitle,
   children,
   trailing,
+  accessory,
   hasChevron,
   onPress,
 }: SummaryRowProps) {
@@ -40,6 +43,7 @@ export function SummaryRow({
         )}
         {children}
       </Column>
+      {accessory}
       {hasChevron && (
         <Icon name="chevron-forward" size={18} color={colors.textCaption} />
       )}

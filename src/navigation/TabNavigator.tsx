@@ -4,6 +4,7 @@ import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { useInboxCount } from '../screens/bookings/useInboxCount';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { useAgentPresence } from '../screens/messages/presence/useAgentPresence';
 import { useSupportQueueCount } from '../screens/messages/useSupportQueueCount';
 import { useUnreadMessageCount } from '../screens/messages/useUnreadMessageCount';
 import { useModerationCount } from '../screens/moderation/useModerationCount';
@@ -14,6 +15,7 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useAgentPresence();
   const activityCount = useInboxCount() + useUnreadMessageCount();
   const staffWorkCount = useModerationCount() + useSupportQueueCount();
   return (

@@ -80,7 +80,7 @@ export function EventRow({
           formatText(event.venue, event.venueEn),
           formatTime(getDhakaTime(event.startsAt)),
         )}
-        trailing={
+        accessory={
           <Column gap="xs" align="flex-end" style={styles.badges}>
             <EventBadges event={event} />
           </Column>
@@ -95,7 +95,7 @@ export function EventRow({
 }
 
 const styles = StyleSheet.create({
-  badges: { flexShrink: 1 },
+  badges: { maxWidth: '35%' },
   date: {
     minWidth: 60,
     minHeight: 64,
