@@ -1,1 +1,171 @@
-export const blood = { errors: {} };
+export const blood = {
+  offline: 'Donors and requests need a connection.',
+  tabs: { donors: 'Donors', requests: 'Requests', profile: 'My details' },
+  search: {
+    question: 'Which blood group do you need?',
+    chooseGroup: 'Choose a blood group',
+    chooseGroupHint: 'You will see the donors who can give now, nearest first.',
+    count_one: '{{count}} donor can give now',
+    count_other: '{{count}} donors can give now',
+    minimumCount: 'At least {{total}} donors can give now',
+    noExactMatch: 'No {{bloodGroup}} donor can give now',
+    emptyHint:
+      'If you need blood, post a request and share it with people you know.',
+    compatible: 'Other groups that can give',
+    compatibleHint:
+      'Ask the doctor first. The hospital cross-matches the blood.',
+    newDonor: 'New donor',
+    lastDonated: 'Last donated {{time}}',
+    confirmToCall: 'Confirm your number to call',
+    confirmPhone: 'Confirm my number',
+  },
+  scopes: {
+    open: { label: 'Needed now', empty: 'Nobody is asking for blood now' },
+    own: { label: 'My requests', empty: 'You have not posted a request' },
+  },
+  statuses: {
+    urgent: 'Urgent',
+    open: 'Open',
+    fulfilled: 'Fulfilled',
+    closed: 'Closed',
+  },
+  request: {
+    title: 'Blood request',
+    own: 'Your request',
+    unitCount_one: '{{count}} bag',
+    unitCount_other: '{{count}} bags',
+    amount: 'Amount',
+    neededBy: 'Needed by',
+    posted: 'Posted',
+    responseCount_one: '{{count}} donor answered',
+    responseCount_other: '{{count}} donors answered',
+    notifiedCount_one: '{{count}} donor was told',
+    notifiedCount_other: '{{count}} donors were told',
+    nobodyNotified: 'No donor of this group was available to be told',
+    responders: 'Who has answered',
+    noResponders:
+      'Nobody has answered. The number of a donor who answers appears here.',
+    donorUnavailable: 'No longer available',
+    callRequester: 'You answered. Call to arrange it.',
+    share: 'Share this request',
+    shareText:
+      '{{bloodGroup}} blood needed: {{amount}}\nHospital: {{hospital}}, {{area}}\nNeeded by: {{date}}, {{time}}\nIf you can donate, answer in the Mohona app: {{link}}',
+    removed: 'This request has been removed',
+    seeOpen: 'See other requests',
+  },
+  form: {
+    open: 'Post a request',
+    title: 'Request blood',
+    bloodGroup: "Patient's blood group",
+    units: 'Number of bags',
+    hospital: 'Hospital or clinic',
+    neededDate: 'Needed on',
+    neededTime: 'Needed by',
+    privacy:
+      'Nearby donors are told at once. Only a donor who answers sees your name and number.',
+    submit: 'Post request',
+    posted: 'Your request is posted',
+  },
+  respond: {
+    signIn: 'Sign in to donate',
+    register: 'Become a donor to answer',
+    action: 'I can donate',
+    title: 'Answer this request?',
+    message:
+      "You and the person who asked will see each other's name and number.",
+    confirm: 'Yes, share my number',
+    done: 'Thank you. They have been told.',
+  },
+  withdraw: {
+    action: 'I can no longer donate',
+    title: 'Take back your answer?',
+    message:
+      'Your name and number leave this request. If you have spoken already, call them first.',
+    confirm: 'Take it back',
+    done: 'Your answer is taken back',
+  },
+  close: {
+    fulfilled: {
+      action: 'Blood found',
+      title: 'Did you get the blood?',
+      confirm: 'Mark as fulfilled',
+    },
+    closed: {
+      action: 'Not needed',
+      title: 'Close this request?',
+      confirm: 'Close request',
+    },
+    message: 'The request leaves the list, and no more donors can answer it.',
+    done: 'The request is off the list',
+  },
+  intro: {
+    title: 'Your blood can save a life',
+    message:
+      'Join the donors whom families nearby call when a patient needs blood.',
+    phone: {
+      title: 'You choose who can call',
+      message:
+        'Search shows your name, group and area. Your number is given only when someone taps Call.',
+    },
+    interval: {
+      title: '90 days of rest',
+      message: 'After you donate, you leave the list until you can give again.',
+    },
+    requests: {
+      title: 'Hear of requests',
+      message: 'You are told when your group is needed nearby.',
+    },
+    action: 'Become a donor',
+  },
+  profile: {
+    title: 'Donor details',
+    edit: 'Edit details',
+    bloodGroup: 'Your blood group',
+    lastDonation: 'Last donation',
+    lastDonationHint: 'Leave this empty if you have never donated.',
+    futureDonation: 'Choose today or an earlier date.',
+    neverDonated: 'None yet',
+    nextDonation: 'Can donate',
+    eligibleNow: 'Now',
+    eligibleFrom: 'From {{date}}',
+    allowedCallers: 'Who can call you',
+    allowedCallersHint: '“Anyone” includes people who have not signed in.',
+    callers: { anyone: 'Anyone', confirmed: 'Confirmed numbers only' },
+    acceptsSms: 'Requests by SMS',
+    acceptsSmsHint: 'An SMS reaches you even when the app is closed.',
+    available: 'Available to donate',
+    availableHint: 'Switch this off while you are ill or away.',
+    listed: 'Shown in search',
+    unlisted: 'Hidden from search',
+  },
+  donation: {
+    action: 'I donated today',
+    title: 'Did you donate today?',
+    message: 'You will leave the search now and return on {{date}}.',
+    confirm: 'Yes, I donated',
+    done: 'Thank you for donating',
+  },
+  deletion: {
+    action: 'Delete donor profile',
+    title: 'Delete your donor profile?',
+    message:
+      'You will leave the search and hear of no more requests. Your account stays.',
+  },
+  errors: {
+    donorNotListed: 'This donor is no longer available. Try another.',
+    confirmedCallersOnly:
+      'This donor takes calls only from people with a confirmed number.',
+    guestLimit:
+      'Many people are calling now. Sign in and confirm your number to call at once.',
+    neededByPast: 'This time has passed. Choose a later one.',
+    neededByTooFar: 'Choose a date within one year.',
+    openRequestLimit:
+      'You have {{limit}} open requests. Close one before posting another.',
+    requestClosed: 'This request is closed.',
+    responseLimit: 'Enough donors have answered this request. Thank you.',
+    profileRequired: 'Become a donor to answer a request.',
+    unavailable: 'Switch on “Available to donate” to answer.',
+    notEligible: 'You can answer 90 days after your last donation.',
+    incompatible: 'Your blood group cannot be given to this patient.',
+  },
+};

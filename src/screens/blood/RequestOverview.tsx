@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { FactGrid } from '../../components/FactGrid';
+import { Column, Row } from '../../components/Layout';
+import { colors, radii, spacing } from '../../config/theme';
+import type { BloodRequestSummary } from '../../domain/blood/contracts';
+import { useNow } from '../../hooks/useNow';
+import { useFormatter } from '../../i18n/useFormatter';
+import { BloodGroupBadge } from './BloodGroupBadge';
+import { RequestBadges } from './RequestBadges';
+
+export function RequestOverview({ request }: { request: BloodRequestSummary }) {
+  const { t, formatArea, formatDateTime, formatTimeAgo } = useFormatter();
+  const now = useNow();
+  return (
+    <>
+      <Column align="center" gap="sm" style={styles.heading}>
+        <BloodGroupBadge bloodGroup={request.bloodGroup} size={72} />
+        <AppText role="heading" variant="heading" align="center">
+          {request.hospital}
+        </AppText>
+        <Row wrap justify="center">
+          <RequestBadges request={request} />
+        </Row>
+      </Column>
+      <FactGrid
+        facts={[
+          {
+            label: t('blood.request.amount'),
+            value: t('blood.request.unitCount', { count: request.units }),
+          },
+          {
+            label: t('blood.request.neededBy'),
+            value: formatDateTime(request.neededBy, now),
+          },
+          { label: t('common.area'), value: formatArea(request.area) },
+          {
+            label: t('blood.request.posted'),
+            value: formatTimeAgo(request.createdAt, now),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.dangerBorder,
+    backgroundColor: colors.dangerTint,
+  },
+});

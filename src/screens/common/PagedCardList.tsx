@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AsyncContent } from '../../components/AsyncContent';
+import { CardList } from '../../components/CardList';
+import { ErrorNotice } from '../../components/Notice';
+import type { PagedState } from '../../hooks/usePagedCallable';
+
+interface PagedCardListProps<Item> {
+  state: PagedState<Item>;
+  renderItem(item: Item): ReactElement;
+  /** Stays on screen while the results load or fail, so it can hold their filters. */
+  header?: ReactNode;
+  empty: ReactElement;
+}
+
+/** The results of `usePagedCallable`, with their loading, error and empty states. */
+export function PagedCardList<Item extends { id: string }>({
+  state,
+  empty,
+  ...listProps
+}: PagedCardListProps<Item>) {
+  const items = state.data ?? [];
+  return (
+    <CardList
+      {...listProps}
+      items={items}
+      getKey={item => item.id}
+      empty={<AsyncContent state={state}>{() => empty}</AsyncContent>}
+      footer={
+        state.data && <ErrorNotice error={state.error} onRetry={state.retry} />
+      }
+      onRefresh={state.refetch}
+      onEndReached={state.loadMore}
+      isLoadingMore={state.isLoadingMore}
+    />
+  );
+}
