@@ -32,7 +32,11 @@ const SAMPLE_THREADS: SampleThread[] = [
     listingId: 'hotel-river-view',
     messages: [
       ['resident', 1620, 'আসসালামু আলাইকুম। শুক্রবার নদীর দিকের ডাবল রুম খালি আছে?'],
-      ['provider', 1606, 'ওয়ালাইকুম আসসালাম। জি, তিনতলায় দুটি খালি আছে। সকালের নাশতাও পাবেন।'],
+      [
+        'provider',
+        1606,
+        'ওয়ালাইকুম আসসালাম। জি, তিনতলায় দুটি খালি আছে। সকালের নাশতাও পাবেন।',
+      ],
       ['resident', 1601, 'লঞ্চঘাট থেকে কত দূর?'],
       ['provider', 1594, 'অটোতে দশ মিনিট লাগে।'],
       ['resident', 131, 'সঙ্গে আম্মা থাকবেন, সিঁড়ি ভাঙতে পারেন না। লিফট আছে তো?'],
@@ -46,7 +50,11 @@ const SAMPLE_THREADS: SampleThread[] = [
     listingId: 'electrician-mayer-doa',
     unreadCount: 2,
     messages: [
-      ['resident', 48, 'বাসার মেইন সুইচ বারবার পড়ে যাচ্ছে। একজনকে পাঠাতে পারবেন?'],
+      [
+        'resident',
+        48,
+        'বাসার মেইন সুইচ বারবার পড়ে যাচ্ছে। একজনকে পাঠাতে পারবেন?',
+      ],
       ['provider', 9, 'পারব। মিস্ত্রি এখন পুরানবাজারে একটা কাজে আছে।'],
       ['provider', 8, 'বাসার ঠিকানাটা দিন।'],
     ],
@@ -76,7 +84,11 @@ const SAMPLE_THREADS: SampleThread[] = [
       ['provider', 36, 'আমার দোকান এখনো খুঁজে পাওয়া যাচ্ছে না।'],
       ['agent', 35, 'দোকানের নামটা বলবেন? আমি এখনই দেখছি।'],
       ['provider', 34, 'মায়ের দোয়া ফার্মেসি, হাজীগঞ্জ বাজার।'],
-      ['agent', 32, 'পেয়েছি। গতকাল তথ্য বদলানোয় আবার যাচাই চলছে। অনুমোদন হলেই জানতে পারবেন।'],
+      [
+        'agent',
+        32,
+        'পেয়েছি। গতকাল তথ্য বদলানোয় আবার যাচাই চলছে। অনুমোদন হলেই জানতে পারবেন।',
+      ],
     ],
   },
   {
@@ -85,7 +97,11 @@ const SAMPLE_THREADS: SampleThread[] = [
     isResolved: true,
     messages: [
       ['resident', 4400, 'লঞ্চের টিকিটের টাকা কোথায় দেব?'],
-      ['agent', 4394, 'ঘাটের কাউন্টারে বুকিংয়ের কোড দেখিয়ে দেবেন। অ্যাপে টাকা নেওয়া হয় না।'],
+      [
+        'agent',
+        4394,
+        'ঘাটের কাউন্টারে বুকিংয়ের কোড দেখিয়ে দেবেন। অ্যাপে টাকা নেওয়া হয় না।',
+      ],
       ['resident', 4390, 'বুঝেছি, ধন্যবাদ।'],
     ],
   },
@@ -155,5 +171,7 @@ async function saveSampleThread(sample: SampleThread, now: number) {
 export async function loadSampleMessages({
   now,
 }: SampleContext): Promise<void> {
-  await Promise.all(SAMPLE_THREADS.map(sample => saveSampleThread(sample, now)));
+  await Promise.all(
+    SAMPLE_THREADS.map(sample => saveSampleThread(sample, now)),
+  );
 }

@@ -1,3 +1,4 @@
+import { Firestore as AdminFirestore } from 'firebase-admin/firestore';
 import {
   collection,
   getDocs,
@@ -51,17 +52,22 @@ async function collectResults(): Promise<ListenedMessage[][]> {
   return results;
 }
 
+/** Uses the Admin SDK, because a client batch of thousands of writes takes minutes. */
+async function seedMessages(messageIds: string[]): Promise<void> {
+  const { projectId } = clients.firestore.app.options;
+  const db = new AdminFirestore({ projectId });
+  const batch = db.batch();
+  messageIds.forEach((id, index) =>
+    batch.set(db.doc(`${MESSAGES_PATH}/${id}`), { sentAt: new Date(index) }),
+  );
+  await batch.commit();
+  await db.terminate();
+}
+
 describe('subscribeToMessages', () => {
   it('downloads only the latest page of a thread with 5,000 messages', async () => {
     const messageIds = Array.from({ length: 5000 }, (_, index) => `${index}`);
-    await seedDocuments(
-      Object.fromEntries(
-        messageIds.map((id, index) => [
-          `${MESSAGES_PATH}/${id}`,
-          { sentAt: new Date(index) },
-        ]),
-      ),
-    );
+    await seedMessages(messageIds);
 
     await collectResults();
 
@@ -118,20 +124,23 @@ describe('reportTyping', () => {
   it.each([
     ['skips the write', TYPING_THROTTLE_MS - 1, false],
     ['writes again', TYPING_THROTTLE_MS, true],
-  ])('%s %d ms after the previous write', async (_description, elapsedMs, isWriteExpected) => {
-    let now = 0;
-    const publisher = createPresencePublisher(
-      clients,
-      { threadId: 'direct', side: 'resident' },
-      'resident',
-      { now: () => now },
-    );
-    publisher.reportTyping(true);
-    const firstUpdatedAt = await readUpdatedAt();
+  ])(
+    '%s %d ms after the previous write',
+    async (_description, elapsedMs, isWriteExpected) => {
+      let now = 0;
+      const publisher = createPresencePublisher(
+        clients,
+        { threadId: 'direct', side: 'resident' },
+        'resident',
+        { now: () => now },
+      );
+      publisher.reportTyping(true);
+      const firstUpdatedAt = await readUpdatedAt();
 
-    now += elapsedMs;
-    publisher.reportTyping(true);
+      now += elapsedMs;
+      publisher.reportTyping(true);
 
-    expect((await readUpdatedAt()) > firstUpdatedAt).toBe(isWriteExpected);
-  });
+      expect((await readUpdatedAt()) > firstUpdatedAt).toBe(isWriteExpected);
+    },
+  );
 });

@@ -135,10 +135,22 @@ describe('creating a message', () => {
 
   it.each([
     ['the sender is blocked', 'threads/direct', { blockerIds: ['owner'] }],
-    ['the sender is the blocker', 'threads/direct', { blockerIds: ['resident'] }],
+    [
+      'the sender is the blocker',
+      'threads/direct',
+      { blockerIds: ['resident'] },
+    ],
     ['the thread is closed', 'threads/direct', { isClosed: true }],
-    ['the sender is suspended', 'users/resident', { accountState: 'suspended' }],
-    ['the sender is being deleted', 'users/resident', { accountState: 'deleting' }],
+    [
+      'the sender is suspended',
+      'users/resident',
+      { accountState: 'suspended' },
+    ],
+    [
+      'the sender is being deleted',
+      'users/resident',
+      { accountState: 'deleting' },
+    ],
   ])('denies it when %s', async (_description, path, fields) => {
     await seedDocuments({ [path]: fields });
 
@@ -149,16 +161,22 @@ describe('creating a message', () => {
     ['moderator', 'direct'],
     ['agent', 'direct'],
     ['owner', 'support'],
-  ] as const)('denies the non-member %s in the %s thread', async (actor, threadId) => {
-    await assertFails(
-      setDoc(doc(getFirestoreAs(actor), `threads/${threadId}/messages/message`), {
-        ...residentMessage,
-        threadId,
-        senderId: actor,
-        senderSide: 'responder',
-      }),
-    );
-  });
+  ] as const)(
+    'denies the non-member %s in the %s thread',
+    async (actor, threadId) => {
+      await assertFails(
+        setDoc(
+          doc(getFirestoreAs(actor), `threads/${threadId}/messages/message`),
+          {
+            ...residentMessage,
+            threadId,
+            senderId: actor,
+            senderSide: 'responder',
+          },
+        ),
+      );
+    },
+  );
 });
 
 describe('writing presence', () => {

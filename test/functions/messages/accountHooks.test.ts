@@ -81,7 +81,9 @@ async function serializeCollections(collectionIds = COLLECTION_IDS) {
     collectionIds.map(id => db.collectionGroup(id).get()),
   );
   return JSON.stringify(
-    snapshots.flatMap(({ docs }) => docs.map(doc => [doc.ref.path, doc.data()])),
+    snapshots.flatMap(({ docs }) =>
+      docs.map(doc => [doc.ref.path, doc.data()]),
+    ),
   );
 }
 

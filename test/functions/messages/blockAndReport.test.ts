@@ -18,7 +18,10 @@ let provider: TestUser;
 let thread: Thread;
 
 beforeEach(async () => {
-  [resident, provider] = await Promise.all([createTestUser(), createTestUser()]);
+  [resident, provider] = await Promise.all([
+    createTestUser(),
+    createTestUser(),
+  ]);
   thread = await createThread({
     resident,
     listing: buildListing({ ownerId: provider.id, title: 'Meghna Pharmacy' }),
@@ -30,7 +33,11 @@ beforeEach(async () => {
 });
 
 function setBlockedAs(user: TestUser, isBlocked: boolean) {
-  return setPartnerBlocked.run({ threadId: thread.id, isBlocked }, user.id, now);
+  return setPartnerBlocked.run(
+    { threadId: thread.id, isBlocked },
+    user.id,
+    now,
+  );
 }
 
 async function listBlocksOf(user: TestUser) {
@@ -66,7 +73,10 @@ describe('setPartnerBlocked', () => {
   });
 
   it('leaves the threads with other people open', async () => {
-    const otherThread = await createThread({ resident, listing: buildListing() });
+    const otherThread = await createThread({
+      resident,
+      listing: buildListing(),
+    });
 
     await setBlockedAs(provider, true);
 

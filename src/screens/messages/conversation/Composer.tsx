@@ -24,7 +24,7 @@ export function Composer({
   onSubmit,
 }: ComposerProps) {
   const { t } = useFormatter();
-  const { user } = useSession();
+  const { status, user } = useSession();
   const isOnline = useIsOnline();
   const requireAccount = useRequireAccount();
   const [text, setText] = useDraft(conversationKey);
@@ -80,7 +80,7 @@ export function Composer({
           icon="send"
           label={t('messages.composer.send')}
           appearance="primary"
-          isDisabled={!isOnline || !body}
+          isDisabled={!isOnline || !body || status === 'loading'}
           onPress={submitText}
         />
       </Row>

@@ -12,6 +12,7 @@ import {
   buildTimeline,
   type TimelineItem,
 } from '../../../domain/messages/timeline';
+import { useMarkNotificationsSeen } from '../../../hooks/useNotifications';
 import { usePagedSubscription } from '../../../hooks/usePagedSubscription';
 import { useSession } from '../../../hooks/useSession';
 import { subscribeToMessages } from '../../../services/messages/messages';
@@ -57,6 +58,8 @@ export function Conversation({ subject, threadState }: ConversationProps) {
     thread && isFocused && !restriction ? { threadId: thread.id, side } : null,
   );
   useReadReceipts(side, messages.data);
+  // The empty id matches nothing, whereas an omitted one matches every thread.
+  useMarkNotificationsSeen('messages', thread?.id ?? '');
 
   function submitMessage(senderId: string, body: string) {
     outbox.submitMessage(senderId, body);
