@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { NotificationTopic } from '../domain/accounts/user';
 import {
   getNotificationTopic,
+  hasKnownType,
   type Notification,
 } from '../domain/notifications/notification';
 import {
@@ -23,7 +24,7 @@ export function useUnseenNotifications(): Notification[] | undefined {
     subscribeToNotifications,
     user && { uid: user.id, maxCount: MAX_UNSEEN_COUNT, isUnseenOnly: true },
   );
-  return data?.notifications;
+  return useMemo(() => data?.filter(hasKnownType), [data]);
 }
 
 /** After a failure, the notifications stay unseen. */

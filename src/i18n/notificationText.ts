@@ -7,7 +7,12 @@ export function formatNotification(
   { type, subjectTitle, subjectTitleEn, eventAt }: Notification,
   { t, formatText, formatDayMonth, formatTime }: Formatter,
 ) {
-  const details = [formatText(subjectTitle, subjectTitleEn ?? null)];
+  const isSupportReply = type === 'messageReceived' && subjectTitle === '';
+  const details = [
+    isSupportReply
+      ? t('messages.support.team')
+      : formatText(subjectTitle, subjectTitleEn ?? null),
+  ];
   if (eventAt !== null) {
     details.push(
       formatDayMonth(getDhakaDate(eventAt)),

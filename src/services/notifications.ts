@@ -1,22 +1,15 @@
 import {
-  arrayRemove,
-  arrayUnion,
   collection,
   doc,
   limit,
   orderBy,
   query,
   serverTimestamp,
-  updateDoc,
   where,
   writeBatch,
   type QueryConstraint,
 } from 'firebase/firestore';
-import type { NotificationTopic } from '../domain/accounts/user';
-import {
-  TOPICS_BY_NOTIFICATION_TYPE,
-  type Notification,
-} from '../domain/notifications/notification';
+import type { Notification } from '../domain/notifications/notification';
 import type { Unsubscribe } from '../platform/types';
 import { awaitRequest } from './errors';
 import type { FirebaseClients } from './firebaseClients';
@@ -28,16 +21,11 @@ interface NotificationFilter {
   isUnseenOnly: boolean;
 }
 
-interface NotificationPage {
-  /** Newest first. */
-  notifications: Notification[];
-  hasMore: boolean;
-}
-
+/** Reports the newest first. */
 export function subscribeToNotifications(
   { firestore }: FirebaseClients,
   { uid, maxCount, isUnseenOnly }: NotificationFilter,
-  observer: Observer<NotificationPage>,
+  observer: Observer<Notification[]>,
 ): Unsubscribe {
   const constraints: QueryConstraint[] = [
     where('recipientId', '==', uid),
@@ -47,17 +35,7 @@ export function subscribeToNotifications(
   ];
   return subscribeToRecords<Notification>(
     query(collection(firestore, 'notifications'), ...constraints),
-    {
-      ...observer,
-      onData: records =>
-        observer.onData({
-          // The server may have types that were added after this release.
-          notifications: records.filter(
-            ({ type }) => type in TOPICS_BY_NOTIFICATION_TYPE,
-          ),
-          hasMore: records.length === maxCount,
-        }),
-    },
+    observer,
   );
 }
 
@@ -74,17 +52,4 @@ export function markNotificationsSeen(
     });
   }
   return awaitRequest(batch.commit());
-}
-
-export function setTopicMuted(
-  { firestore }: FirebaseClients,
-  uid: string,
-  topic: NotificationTopic,
-  isMuted: boolean,
-): Promise<void> {
-  return awaitRequest(
-    updateDoc(doc(firestore, 'users', uid), {
-      mutedTopics: isMuted ? arrayUnion(topic) : arrayRemove(topic),
-    }),
-  );
 }

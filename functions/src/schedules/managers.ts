@@ -1,8 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/accounts/user';
 import { AppError } from '../../../src/domain/callables/AppError';
+import { findUidByPhone } from '../accounts/phoneIndex';
+import { readUser } from '../core/access';
 import { db } from '../core/admin';
-import { deleteDocuments, toRecord, toRecords } from '../core/documents';
+import { deleteDocuments, toRecord } from '../core/documents';
 
 /** `departureManagers/{departureId}` holds `managerId`. It is separate because departures are public. */
 export const departureManagerCollection = db.collection('departureManagers');
@@ -66,15 +68,9 @@ export function deleteAssignments(managerId: string): Promise<void> {
 
 /** Returns the id of the active account that has confirmed `phone`. */
 export async function requireAccountIdByPhone(phone: string): Promise<string> {
-  const [user] = toRecords<User>(
-    await db
-      .collection('users')
-      .where('phone', '==', phone)
-      .where('accountState', '==', 'active')
-      .limit(1)
-      .get(),
-  );
-  if (!user) {
+  const uid = await findUidByPhone(phone);
+  const user = uid ? await readUser(uid) : null;
+  if (user?.accountState !== 'active') {
     throw new AppError(
       'schedules.managerNotFound',
       'managerPhone belongs to no active account',

@@ -39,6 +39,11 @@ export interface Notification {
   createdAt: number;
 }
 
+/** The server may send a type that was added after this release. */
+export function hasKnownType({ type }: { type: string }): boolean {
+  return type in TOPICS_BY_NOTIFICATION_TYPE;
+}
+
 export function getNotificationTopic({
   type,
 }: Pick<Notification, 'type'>): NotificationTopic {
@@ -62,7 +67,10 @@ export function getNotificationPath(
     bookings: `bookings/${subjectId}`,
     listings: 'my-listings',
     messages: `threads/${subjectId}`,
-    matrimony: 'matrimony?tab=interests',
+    matrimony:
+      notification.type === 'interestAccepted'
+        ? 'matrimony?tab=interests&list=accepted'
+        : 'matrimony?tab=interests',
     blood: `blood/requests/${subjectId}`,
   };
   return pathsByTopic[getNotificationTopic(notification)];

@@ -7,7 +7,13 @@ import {
   type IsoDate,
 } from '../time/dhakaTime';
 import type { Departure, Stop } from './schedule';
-import { findTrip, getDayOffsets, type StopPair, type Trip } from './timetable';
+import {
+  connectsStops,
+  findTrip,
+  getDayOffsets,
+  type StopPair,
+  type Trip,
+} from './timetable';
 
 /** Passengers count a departure before this time as part of the previous night. */
 const NIGHT_END_TIME = '04:00';
@@ -111,5 +117,9 @@ export function findDefaultStopPair(
   const isInbound =
     getHeadquartersDistance(stops, destinationStopId) <
     getHeadquartersDistance(stops, originStopId);
-  return isInbound ? reverseStopPair(stopPair) : stopPair;
+  const reversedPair = reverseStopPair(stopPair);
+  const hasReturnTrip = departures.some(departure =>
+    connectsStops(departure, reversedPair),
+  );
+  return isInbound && hasReturnTrip ? reversedPair : stopPair;
 }

@@ -1,10 +1,12 @@
-import { useState } from 'react';
 import { AsyncContent } from '../../components/AsyncContent';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
-import type { Notification } from '../../domain/notifications/notification';
+import {
+  hasKnownType,
+  type Notification,
+} from '../../domain/notifications/notification';
 import { getDhakaDate } from '../../domain/time/dhakaTime';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -13,14 +15,12 @@ import {
   useUnseenNotifications,
 } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
-import { useSubscription } from '../../hooks/useSubscription';
+import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { subscribeToNotifications } from '../../services/notifications';
 import { NotificationRow } from './NotificationRow';
 import { PermissionPrompt } from './PermissionPrompt';
-
-const PAGE_SIZE = 20;
 
 /** Gives the first notification of each day a `headingDate`. */
 function addDateHeadings(notifications: Notification[]) {
@@ -53,18 +53,16 @@ export function NotificationList({ uid }: { uid: string }) {
   const navigation = useAppNavigation();
   const now = useNow();
   const markAllAction = useMarkAllAction();
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
-  const subscription = useSubscription(
-    subscribeToNotifications,
-    { uid, maxCount, isUnseenOnly: false },
-    { keepPreviousData: true },
-  );
+  const subscription = usePagedSubscription(subscribeToNotifications, {
+    uid,
+    isUnseenOnly: false,
+  });
 
   return (
     <AsyncContent state={subscription}>
-      {({ notifications, hasMore }) => (
+      {notifications => (
         <CardList
-          items={addDateHeadings(notifications)}
+          items={addDateHeadings(notifications.filter(hasKnownType))}
           getKey={({ notification }) => notification.id}
           renderItem={({ notification, headingDate, isFirst }) => (
             <Column gap="sm">
@@ -90,10 +88,8 @@ export function NotificationList({ uid }: { uid: string }) {
             />
           }
           onRefresh={subscription.refetch}
-          onEndReached={
-            hasMore ? () => setMaxCount(maxCount + PAGE_SIZE) : undefined
-          }
-          isLoadingMore={hasMore && !subscription.error}
+          onEndReached={subscription.loadMore}
+          isLoadingMore={subscription.isLoadingMore}
         />
       )}
     </AsyncContent>

@@ -16,7 +16,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useFormatter } from '../../i18n/useFormatter';
-import { setTopicMuted } from '../../services/notifications';
+import { updateUser } from '../../services/accounts';
 import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { TOPIC_APPEARANCES } from './appearances';
@@ -33,9 +33,14 @@ function TopicSwitch({
   const { clients } = useRuntime();
   const { showError } = useDialogs();
   const isOnline = useIsOnline();
+  const otherTopics = user.mutedTopics.filter(
+    mutedTopic => mutedTopic !== topic,
+  );
   const { mutate: setEnabled } = useMutation({
     mutationFn: (isEnabled: boolean) =>
-      setTopicMuted(clients, user.id, topic, !isEnabled),
+      updateUser(clients, user.id, {
+        mutedTopics: isEnabled ? otherTopics : [...otherTopics, topic],
+      }),
     onError: showError,
   });
   return (

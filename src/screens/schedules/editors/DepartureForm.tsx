@@ -1,5 +1,6 @@
 import { TextField } from '../../../components/form/TextField';
 import { Divider } from '../../../components/Layout';
+import { LinkCard } from '../../../components/LinkCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import {
   deleteDepartureContract,
@@ -12,6 +13,7 @@ import {
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { invokeCallable } from '../../../services/callables';
 import { WeekdaysField } from '../../common/WeekdaysField';
 import { RecordForm } from '../../editors/RecordForm';
@@ -33,6 +35,7 @@ export function DepartureForm({
   managerName,
 }: DepartureFormProps) {
   const { t } = useFormatter();
+  const navigation = useAppNavigation();
   const { clients } = useRuntime();
   const { applyEdit, cancellationSheet } = useDepartureEdit();
   const form = useSchemaForm(departureFormSchema, defaultValues);
@@ -124,6 +127,17 @@ export function DepartureForm({
         keyboardType="phone-pad"
         isOptional
       />
+      {target.record && (
+        <LinkCard
+          icon="mdi:calendar-remove"
+          tone="red"
+          title={t('bookings.closedDates.title')}
+          subtitle={t('bookings.closedDates.hint')}
+          onPress={() =>
+            navigation.navigate('ClosedDates', { departureId: target.id })
+          }
+        />
+      )}
       {cancellationSheet}
     </RecordForm>
   );

@@ -1,0 +1,142 @@
+import {
+  addDays,
+  getDhakaDate,
+  getWeekday,
+  toTimestamp,
+  type ClockTime,
+} from '../../../src/domain/time/dhakaTime';
+import type { Scene, SceneContext } from '../scene';
+
+const FRIDAY = 5;
+const LAUNCH_PATH = 'schedules?mode=launch';
+const BUS_PATH = 'schedules?mode=bus';
+const TRAIN_PATH = 'schedules?mode=train';
+const EDITOR_PATH = 'moderation/departures/edit?departureId=launch-padma-tara';
+
+const today = getDhakaDate(Date.now());
+
+/** The list depends on the time of day, so each scene sets the phone's clock. */
+function createClockSettings(dayOffset: number, time: ClockTime) {
+  return {
+    clockOffsetMs: toTimestamp(addDays(today, dayOffset), time) - Date.now(),
+  };
+}
+
+const morning = createClockSettings(1, '09:40');
+const fridayMorning = createClockSettings(
+  7 + FRIDAY - getWeekday(today),
+  '06:00',
+);
+
+async function selectStop(
+  { press, t, formatText }: SceneContext,
+  field: 'originStopId' | 'destinationStopId',
+  name: string,
+  nameEn: string,
+) {
+  await press(new RegExp(`^${t(`schedules.stopPair.${field}`)}`));
+  await press(formatText(name, nameEn), 'radio');
+}
+
+async function confirmDeletion({ press, t }: SceneContext) {
+  await press(t('common.delete'));
+  await press(t('moderation.editor.confirmDelete'));
+}
+
+export const scenes: Scene[] = [
+  { name: 'schedules-launch', path: LAUNCH_PATH, device: morning },
+  {
+    name: 'schedules-departed',
+    path: LAUNCH_PATH,
+    device: createClockSettings(1, '22:30'),
+    act: ({ press, t }) => press(t('schedules.showDeparted', { count: 2 })),
+  },
+  {
+    name: 'schedules-route-stops',
+    path: TRAIN_PATH,
+    device: createClockSettings(1, '03:00'),
+    async act(context) {
+      await selectStop(context, 'originStopId', 'হাজীগঞ্জ', 'Hajiganj');
+      await context.press(context.t('schedules.fullRouteFare'));
+      await context.scrollToEnd();
+    },
+  },
+  {
+    name: 'schedules-stop-picker',
+    path: TRAIN_PATH,
+    act: ({ press, t }) => press(t('schedules.stopPair.originStopId')),
+  },
+  { name: 'schedules-all-departed', path: TRAIN_PATH, device: morning },
+  {
+    name: 'schedules-not-running',
+    path: BUS_PATH,
+    device: fridayMorning,
+    act: context =>
+      selectStop(context, 'destinationStopId', 'কুমিল্লা', 'Cumilla'),
+  },
+  {
+    name: 'schedules-no-route',
+    path: BUS_PATH,
+    async act(context) {
+      await selectStop(context, 'originStopId', 'কুমিল্লা', 'Cumilla');
+    },
+  },
+  {
+    name: 'schedules-offline',
+    path: LAUNCH_PATH,
+    device: morning,
+    network: 'offline',
+  },
+  { name: 'schedules-loading', path: 'schedules', network: 'stalled' },
+  { name: 'schedules-error', path: 'schedules', network: 'unreachable' },
+  {
+    name: 'schedules-editor-stops',
+    path: 'moderation/stops',
+    login: 'moderator',
+  },
+  {
+    name: 'schedules-editor-stop-in-use',
+    path: 'moderation/stops/edit?stopId=launch-mohonpur',
+    login: 'moderator',
+    async act(context) {
+      await confirmDeletion(context);
+      await context.page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'schedules-editor-departures',
+    path: 'moderation/departures',
+    login: 'moderator',
+    act: ({ press, t }) => press(t('schedules.modes.launch'), 'tab'),
+  },
+  {
+    name: 'schedules-editor-departure-errors',
+    path: 'moderation/departures/edit?mode=bus',
+    login: 'moderator',
+    act: ({ press, t }) => press(t('common.save')),
+  },
+  {
+    name: 'schedules-editor-departure-stops',
+    path: EDITOR_PATH,
+    login: 'moderator',
+    act: ({ press, t }) => press(t('schedules.form.addStop')),
+  },
+  {
+    name: 'schedules-editor-departure-booking',
+    path: EDITOR_PATH,
+    login: 'moderator',
+    act: ({ scrollToEnd }) => scrollToEnd(),
+  },
+  {
+    // The launch's sample bookings block the deletion.
+    name: 'schedules-editor-cancellation',
+    path: EDITOR_PATH,
+    login: 'moderator',
+    async act(context) {
+      await confirmDeletion(context);
+      await context.page
+        .getByText(context.t('schedules.cancellation.message'))
+        .waitFor();
+    },
+  },
+];
