@@ -5,6 +5,7 @@ import { MAX_HEADER_ROW_NUMBER, readSheets, type Sheet } from './readSheets';
 import { Row } from './Row';
 
 const MAX_ROW_COUNT = 20_000;
+const FORMULA_ERROR_PATTERN = /^#[A-Z/0]+[!?]$/;
 
 export interface TableLayout {
   columns: Columns;
@@ -79,6 +80,11 @@ function createRow(
       String(extraCellIndex + 1),
       'is beyond the last header; quote any value that contains the delimiter',
     );
+  }
+  for (const column of columnNames) {
+    if (column && FORMULA_ERROR_PATTERN.test(row.getText(column) ?? '')) {
+      row.addProblem(column, 'is the error of a spreadsheet formula');
+    }
   }
   requiredColumns
     .filter(column => !row.getText(column))

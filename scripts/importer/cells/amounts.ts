@@ -42,6 +42,9 @@ export function parseAmounts(text: string): number[] {
   if (/^[-−(]\s*\d/.test(asciiText)) {
     throw new CellError('is negative');
   }
+  if (/[$€£₹]|usd|ডলার/.test(asciiText)) {
+    throw new CellError('is not in taka');
+  }
   return (asciiText.match(AMOUNT_PATTERN) ?? []).map(parseAmount);
 }
 

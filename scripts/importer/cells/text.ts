@@ -1,13 +1,15 @@
+import { stripVTControlCharacters } from 'node:util';
 import { toAsciiDigits } from '../../../src/domain/text/digits';
 import { CellError } from '../errors';
 
-const EMPTY_PATTERN = /^([-_–—\s]*|n\/?a|null|not applicable|প্রযোজ্য নয়)$/i;
+const EMPTY_PATTERN =
+  /^([-_–—\s]*|#?n\/?a|nan|null|not applicable|প্রযোজ্য নয়)$/i;
 
 /** Removes what a spreadsheet or a pasted web page adds around a value. Placeholders become ''. */
 export function cleanCell(text: string): string {
-  const cleanText = text
+  const cleanText = stripVTControlCharacters(text)
     .normalize('NFKC')
-    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/[\u200b\u200e\u200f\ufeff]|(?!\s)\p{Cc}/gu, '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .trim();

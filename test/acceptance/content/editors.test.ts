@@ -54,7 +54,7 @@ it('lists a contact confirmed over a year ago until the moderator confirms it', 
   await app.press('Save');
 
   await app.findByText('Needs checking');
-  await waitFor(() => expect(app.queryAllByText(/Station/)).toEqual([]));
+  await waitFor(() => expect(app.queryAllByText(/Station/).length).toBe(0));
 });
 
 it('saves one event at its Dhaka time when a lost response is retried', async () => {

@@ -198,8 +198,8 @@ describe('parseAmounts', () => {
     expect(parseAmounts(text)).toEqual(expectedAmounts);
   });
 
-  it.each(['1.500', '12,5', '-500'])('rejects %s', text => {
-    expect(() => parseAmounts(text)).toThrow(/ambiguous|negative/);
+  it.each(['1.500', '12,5', '-500', '$700'])('rejects %s', text => {
+    expect(() => parseAmounts(text)).toThrow(/ambiguous|negative|not in taka/);
   });
 
   it.each([

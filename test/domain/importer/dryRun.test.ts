@@ -82,6 +82,7 @@ it.each([
     'placeholders in empty cells',
     CLEAN_CSV.replace('Kachua,,', 'Kachua,N/A,-'),
   ],
+  ['control characters', CLEAN_CSV.replace('Kachua Fire', 'Kachua Fire\u0000')],
   ['a repeated header and rows', CLEAN_CSV + CLEAN_CSV],
 ])('gives the same rows for a file with %s', async (_description, content) => {
   expect(await readRecords('contacts', content)).toEqual(
@@ -132,6 +133,17 @@ it('keeps the valid rows with --skip-invalid', async () => {
 
   expect(exitCode).toBe(0);
   expect(JSON.parse(stdout)).toHaveLength(2);
+});
+
+it('rejects a cell that holds a formula error', async () => {
+  const { stderrLines } = await runDry(
+    'contacts',
+    CLEAN_CSV.replace('Kachua Fire', '#REF!'),
+  );
+
+  expect(stderrLines[0]).toContain(
+    'column name: "#REF!" is the error of a spreadsheet formula',
+  );
 });
 
 it('rejects two rows that give one record different values', async () => {
