@@ -41,6 +41,7 @@ module.exports = {
   maxWorkers: 1,
   globalSetup: './scripts/buildRules.js',
   workerIdleMemoryLimit: '1500MB',
+  testSequencer: './test/jest/sequencer.js',
   testTimeout: 90_000,
   projects: [
     createNodeProject('domain'),
@@ -51,6 +52,7 @@ module.exports = {
     }),
     acceptanceProject,
     createNodeProject('preview', emulatorSetup),
+    createNodeProject('production', emulatorSetup),
     ...nativeConfig.projects,
   ],
 };

@@ -70,10 +70,14 @@ runCommand(async () => {
 
   let problemCount = 0;
   for (const viewport of viewports) {
-    const { page, openScene } = await createSceneRunner(browser, viewport);
+    const { page, openScene, waitForImages } = await createSceneRunner(
+      browser,
+      viewport,
+    );
     for (const scene of scenes) {
       const errors = await openScene(scene);
       const outputPath = `${getOutputDirectory(viewport)}/${scene.name}.png`;
+      await waitForImages();
       await page.screenshot({ path: outputPath });
       const problems = [
         ...errors,

@@ -145,6 +145,12 @@ export async function createSceneRunner(
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.message));
+  const imageResponses: Promise<unknown>[] = [];
+  page.on('request', request => {
+    if (request.resourceType() === 'image') {
+      imageResponses.push(request.response().catch(() => null));
+    }
+  });
   const cacheItems = await downloadCacheItems(page);
   await scaleText(page, textScale);
 
@@ -155,7 +161,14 @@ export async function createSceneRunner(
     return errors.splice(0);
   }
 
-  return { page, openScene };
+  async function waitForImages(): Promise<void> {
+    if (imageResponses.length > 0) {
+      await Promise.all(imageResponses.splice(0));
+      await page.waitForTimeout(SETTLE_TIME_MS);
+    }
+  }
+
+  return { page, openScene, waitForImages };
 }
 
 export type SceneRunner = Awaited<ReturnType<typeof createSceneRunner>>;

@@ -15,5 +15,7 @@ module.exports = class AcceptanceEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     this.global.requireFixture = requireFixture;
+    // WebChannel leaves a 45 s timer after closing, which must not keep the worker alive.
+    this.global.setTimeout = (...args) => setTimeout(...args).unref();
   }
 };

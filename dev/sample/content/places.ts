@@ -45,7 +45,7 @@ export const SAMPLE_PLACES: SamplePlace[] = [
     area: 'chandpur-sadar',
     lat: 23.22638,
     lng: 90.65846,
-    illustrations: [],
+    illustrations: ['sculpture'],
     history:
       'মুক্তিযোদ্ধা সড়কের পাশের লেকে দাঁড়িয়ে আছে ১৫ ফুট উঁচু এই ভাস্কর্য। একাত্তরের শহীদদের স্মরণে ১৯৮৯ সালে এটি গড়েন সৈয়দ আবদুল্লাহ খালিদ।',
     historyEn:

@@ -19,6 +19,7 @@ import {
   drawManor,
   drawMemorial,
   drawRiverbank,
+  drawSculpture,
   drawSpires,
 } from './landmarks';
 import { drawLand, drawRiver } from './scenery';
@@ -56,6 +57,7 @@ const ILLUSTRATIONS = {
   manor: drawManor(),
   memorial: drawMemorial(),
   riverbank: drawRiverbank(),
+  sculpture: drawSculpture(),
   spires: drawSpires(),
   microbus: drawMicrobus(),
   mosque: drawMosque(),

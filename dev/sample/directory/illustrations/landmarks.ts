@@ -132,3 +132,18 @@ export function drawRiverbank(): string {
     drawPalm(362, 250),
   );
 }
+
+export function drawSculpture(): string {
+  return createOutdoorSvg(
+    '#5DB2E0',
+    drawTree(56, 226),
+    drawPalm(350, 226),
+    strokePath('M30 256h56M300 270h60M120 284h44', WHITE, 3),
+    drawRect(134, 226, 132, 18, DARK_BRICK, 3),
+    drawRect(154, 210, 92, 18, BRICK, 3),
+    fillPath('M180 210l6-76h28l8 76z', '#94A3B8'),
+    strokePath('M132 130l140-44', INK, 8),
+    drawRect(175, 94, 50, 46, '#CBD5E1', 14),
+    strokePath('M188 97v18M200 96v18M212 97v18', '#94A3B8', 2),
+  );
+}
