@@ -5,7 +5,7 @@ import {
 import { db } from '../core/admin';
 import { auditCollection } from '../core/audit';
 import { defineCallable } from '../core/callable';
-import { toRecords } from '../core/documents';
+import { readResultPage } from '../core/paging';
 import { getRecordName } from '../reference/records';
 
 export const HISTORY_PAGE_SIZE = 20;
@@ -38,16 +38,15 @@ export const listModerationHistory = defineCallable(
   listModerationHistoryContract,
   'moderator',
   async ({ cursor }) => {
-    const firstPage = auditCollection
-      .orderBy('createdAt', 'desc')
-      .limit(HISTORY_PAGE_SIZE);
-    const page = cursor
-      ? firstPage.startAfter(await auditCollection.doc(cursor).get())
-      : firstPage;
-    const entries = toRecords<StoredAuditEntry>(await page.get());
-    return {
-      items: await Promise.all(entries.map(toHistoryEntry)),
-      nextCursor: entries.at(HISTORY_PAGE_SIZE - 1)?.id ?? null,
-    };
+    const { items, nextCursor } = await readResultPage<StoredAuditEntry>(
+      [auditCollection],
+      {
+        orderField: 'createdAt',
+        direction: 'desc',
+        pageSize: HISTORY_PAGE_SIZE,
+        cursor,
+      },
+    );
+    return { items: await Promise.all(items.map(toHistoryEntry)), nextCursor };
   },
 );

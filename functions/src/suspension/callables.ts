@@ -92,7 +92,7 @@ export const restoreAccount = defineCallable(
   'moderator',
   async ({ userId }, { caller, now }) => {
     await db.runTransaction(async transaction => {
-      const { userReference, user, suspension } = await readAccount(
+      const { userReference, suspension } = await readAccount(
         transaction,
         userId,
       );

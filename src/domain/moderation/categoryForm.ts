@@ -23,7 +23,20 @@ export const categoryFormSchema = categorySchema.extend({
     ),
 });
 
-/** Returns a `sort` that puts a category last under any parent. */
-export function getNextSort(categories: readonly Category[]): number {
-  return Math.max(0, ...categories.map(({ sort }) => sort)) + SORT_STEP;
+/** Returns an unnamed top-level category that sorts after every one of `categories`. */
+export function createBlankCategory(
+  id: string,
+  categories: readonly Category[],
+): Category {
+  return {
+    id,
+    parentId: null,
+    name: '',
+    nameEn: '',
+    icon: 'shape',
+    tone: 'blue',
+    kind: 'service',
+    sort: Math.max(0, ...categories.map(({ sort }) => sort)) + SORT_STEP,
+    synonyms: [],
+  };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts/user';
 import { defineContract } from '../callables/contract';
+import { createPageSchema, cursorSchema } from '../callables/paging';
 import type { Listing } from '../listings/listing';
 import { documentIdSchema } from '../validation/fields';
 import { reasonSchema } from './reason';
@@ -105,9 +106,6 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export const listModerationHistoryContract = defineContract({
   name: 'listModerationHistory',
-  request: z.object({ cursor: documentIdSchema.nullable() }),
-  response: z.object({
-    items: z.array(historyEntrySchema),
-    nextCursor: z.string().nullable(),
-  }),
+  request: z.object({ cursor: cursorSchema }),
+  response: createPageSchema(historyEntrySchema),
 });

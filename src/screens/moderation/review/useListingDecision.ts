@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  approveListingContract,
+  dismissReportsContract,
+  getListingReviewContract,
+  listModerationHistoryContract,
+  pauseListingContract,
+  rejectListingContract,
+  restoreListingContract,
+  type ReviewedState,
+} from '../../../domain/moderation/contracts';
+import type { CallableContract } from '../../../domain/callables/contract';
+import type { ListingDecision } from '../../../domain/moderation/decisions';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { invokeCallable } from '../../../services/callables';
+
+const CONTRACTS: Record<ListingDecision, CallableContract> = {
+  approveListing: approveListingContract,
+  rejectListing: rejectListingContract,
+  pauseListing: pauseListingContract,
+  restoreListing: restoreListingContract,
+  dismissReports: dismissReportsContract,
+};
+
+interface DecisionRequest extends ReviewedState {
+  decision: ListingDecision;
+  reason?: string;
+}
+
+export function useListingDecision() {
+  const { t } = useFormatter();
+  const { clients, queryClient } = useRuntime();
+  const { showToast } = useDialogs();
+  return useMutation({
+    mutationFn: ({ decision, ...payload }: DecisionRequest) =>
+      invokeCallable(clients, CONTRACTS[decision], payload),
+    onSuccess: (_result, { decision }) =>
+      showToast(t(`moderation.decisions.${decision}.done`)),
+    onSettled(_result, _error, { listingId }) {
+      const outdatedKeys = [
+        ['listing', listingId],
+        [getListingReviewContract.name],
+        [listModerationHistoryContract.name],
+      ];
+      outdatedKeys.forEach(queryKey =>
+        queryClient.invalidateQueries({ queryKey }),
+      );
+    },
+  });
+}
