@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { readDepartureBookings } from '../../functions/src/bookings/cancellation';
 import { db } from '../../functions/src/core/admin';
 import { toRecord, toRecords } from '../../functions/src/core/documents';
 import { bumpCollectionVersion } from '../../functions/src/listingIndex/manifest';
@@ -15,6 +16,7 @@ import {
   type ReferenceCollection,
   type ReferenceRecord,
 } from '../../src/domain/reference/collections';
+import { findInvalidatedBookings } from '../../src/domain/schedules/invalidation';
 import type { RecordFields } from './parseFile';
 
 const CHUNK_SIZE = 250;
@@ -33,6 +35,25 @@ export async function readCollection<Name extends ReferenceCollection>(
   name: Name,
 ): Promise<ReferenceRecord<Name>[]> {
   return toRecords(await db.collection(name).get());
+}
+
+/** Returns why a departure's row must not be imported, or null. Only the app's editor tells passengers. */
+export async function findBookingConflict(
+  fields: RecordFields,
+): Promise<string | null> {
+  const stored = toRecord<object>(
+    await db.collection('departures').doc(fields.id).get(),
+  );
+  if (!stored) {
+    return null;
+  }
+  const bookings = findInvalidatedBookings(
+    referenceSchemas.departures.parse({ ...stored, ...fields }),
+    await readDepartureBookings(fields.id, Date.now()),
+  );
+  return bookings.length > 0
+    ? `would invalidate ${bookings.length} future booking(s); make this change in the app's schedule editor`
+    : null;
 }
 
 function mergeReferenceRecord(

@@ -48,13 +48,20 @@ function parseRow(
 }
 
 /** Returns the valid rows of a file, and one message for each problem and warning. */
-export async function parseFile(filePath: string, format: ImportFormat) {
+export async function parseFile(
+  filePath: string,
+  format: ImportFormat,
+  findConflict?: (fields: RecordFields) => Promise<string | null>,
+) {
   const { rows, warnings } = await readRows(filePath, format);
   const parsedRowsById = new Map<string, ParsedRow>();
   for (const parsedRow of rows.flatMap(row => parseRow(row, format) ?? [])) {
     const { row, fields, record } = parsedRow;
     const earlier = parsedRowsById.get(fields.id);
-    if (!earlier) {
+    const conflict = await findConflict?.(fields);
+    if (conflict) {
+      row.problems.push(`${row.label}: ${conflict}`);
+    } else if (!earlier) {
       parsedRowsById.set(fields.id, parsedRow);
     } else if (isDeepStrictEqual(earlier.record, record)) {
       row.warnings.push(

@@ -33,6 +33,7 @@ export async function runImport(
   const { parsedRows, problems, warnings } = await parseFile(
     options.filePath,
     await createFormat(options.type, readCollection),
+    options.type === 'departures' ? backend?.findBookingConflict : undefined,
   );
 
   warnings.forEach(warning => output.error(`warning: ${warning}`));

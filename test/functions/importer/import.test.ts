@@ -3,9 +3,13 @@ import { STARTER_CATEGORIES } from '../../../src/domain/categories/starterCatego
 import { STARTER_GUIDES } from '../../../src/domain/guides/starterGuides';
 import type { Listing } from '../../../src/domain/listings/listing';
 import type { Stop } from '../../../src/domain/schedules/schedule';
+import { addDays, getDhakaDate } from '../../../src/domain/time/dhakaTime';
+import { requestTicketAs } from '../../fixtures/bookings';
 import { saveReferenceRecords } from '../../fixtures/directory';
 import { readRecord, readRecords, writeRecord } from '../../fixtures/documents';
 import { readPublishedIds } from '../../fixtures/listingIndex';
+import { createDeparture } from '../../fixtures/schedules';
+import { createTestUser } from '../../fixtures/users';
 import { importFile, writeImportFile } from '../../support/importFiles';
 
 function importListings(...rows: string[]) {
@@ -139,6 +143,25 @@ describe('departures', () => {
     expect(await readRecords('departures')).toMatchObject([
       { stopIds: expect.arrayContaining(stopIds) },
     ]);
+  });
+
+  it('refuses a row that would invalidate a future booking', async () => {
+    const departure = await createDeparture();
+    const serviceDate = addDays(getDhakaDate(Date.now()), 2);
+    await requestTicketAs(await createTestUser(), {
+      departureId: departure.id,
+      serviceDate,
+      seats: 4,
+    });
+    const filePath = writeImportFile(
+      'mode,operator,route,stops,times,days,fare,seats\nlaunch,MV Test,River,Chandpur > Sadarghat,21:00 > 05:00,daily,200,3',
+    );
+
+    const { stderrLines } = await importFile({ type: 'departures', filePath });
+
+    expect(stderrLines[0]).toContain(
+      'row 2: would invalidate 1 future booking',
+    );
   });
 
   it('names a stop that has not been imported', async () => {
