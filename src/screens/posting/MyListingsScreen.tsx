@@ -4,17 +4,20 @@ import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useMarkNotificationsSeen } from '../../hooks/useNotifications';
+import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
+import { subscribeToListingsByOwner } from '../../services/posting';
 import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { OwnedListingCard } from './OwnedListingCard';
 import { useListingAction } from './useListingAction';
-import { useListingsByOwner } from './useListingsByOwner';
 
 function OwnedListings({ ownerId }: { ownerId: string }) {
   const { t } = useFormatter();
-  const listings = useListingsByOwner(ownerId);
+  const listings = usePagedSubscription(subscribeToListingsByOwner, {
+    ownerId,
+  });
   const getButtonProps = useListingAction();
   useMarkNotificationsSeen('listings');
   return (
@@ -37,7 +40,8 @@ function OwnedListings({ ownerId }: { ownerId: string }) {
             />
           }
           onRefresh={listings.refetch}
-          onEndReached={listings.loadNextPage}
+          onEndReached={listings.loadMore}
+          isLoadingMore={listings.isLoadingMore}
         />
       )}
     </AsyncContent>

@@ -19,6 +19,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Thumbnail } from '../common/Photo';
 import { ListingStatusBadge } from './ListingStatusBadge';
+import { ModeratorReason } from './ModeratorReason';
 import type { GetActionButtonProps } from './useListingAction';
 import { useOwnerActions } from './useOwnerActions';
 
@@ -40,18 +41,9 @@ function getStatusActionName(listing: StoredListing) {
 
 function StatusExplanation({ listing }: { listing: StoredListing }) {
   const { t } = useFormatter();
-  const { status, rejectReason } = listing;
-  if (status === 'approved') {
+  const { status } = listing;
+  if (status === 'approved' || status === 'rejected') {
     return null;
-  }
-  if (status === 'rejected') {
-    return (
-      <Notice
-        isError
-        icon="alert-circle"
-        message={t('posting.mine.rejectReason', { reason: rejectReason })}
-      />
-    );
   }
   const cause =
     status === 'paused' ? (listing.pausedBy ?? 'moderator') : status;
@@ -116,6 +108,7 @@ export function OwnedListingCard({
         <ListingStatusBadge status={listing.status} />
       </SummaryRow>
       <StatusExplanation listing={listing} />
+      <ModeratorReason listing={listing} />
       <Row align="flex-start">
         <Row fill wrap>
           <Button

@@ -13,14 +13,15 @@ import {
   hasContent,
   type StoredListing,
 } from '../../domain/posting/storedListing';
+import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
+import { subscribeToListingsByOwner } from '../../services/posting';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ModeratorGate } from '../editors/ModeratorGate';
 import { UnclaimedListingCard } from './UnclaimedListingCard';
 import { useListingAction } from './useListingAction';
 import { MAX_RESULT_COUNT, useListingLookup } from './useListingLookup';
-import { useListingsByOwner } from './useListingsByOwner';
 
 const SEARCH_DELAY_MS = 400;
 
@@ -29,6 +30,7 @@ interface ListingListProps {
   header?: ReactNode;
   empty: ReactElement;
   onEndReached?(): void;
+  isLoadingMore?: boolean;
 }
 
 function ListingList({ state, ...listProps }: ListingListProps) {
@@ -56,7 +58,9 @@ function ListingList({ state, ...listProps }: ListingListProps) {
 
 function NewestListings() {
   const { t } = useFormatter();
-  const listings = useListingsByOwner(null);
+  const listings = usePagedSubscription(subscribeToListingsByOwner, {
+    ownerId: null,
+  });
   return (
     <ListingList
       state={listings}
@@ -67,7 +71,8 @@ function NewestListings() {
           message={t('posting.unclaimed.emptyHint')}
         />
       }
-      onEndReached={listings.loadNextPage}
+      onEndReached={listings.loadMore}
+      isLoadingMore={listings.isLoadingMore}
     />
   );
 }

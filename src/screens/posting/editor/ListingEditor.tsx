@@ -7,6 +7,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { OfflineBanner } from '../../common/OfflineBanner';
+import { ModeratorReason } from '../ModeratorReason';
 import { CategoryStep } from './CategoryStep';
 import { DetailsStep } from './DetailsStep';
 import { EditorFooter } from './EditorFooter';
@@ -18,23 +19,12 @@ import { useEditorSteps, type Step } from './useEditorSteps';
 import { useListingForm } from './useListingForm';
 import { useListingSave } from './useListingSave';
 
-/** Tells an owner what to correct, or what submitting will do. */
+/** Tells an owner what submitting will do. */
 function ReviewNotice({
   listing,
   step,
 }: Pick<EditorTarget, 'listing'> & { step: Step }) {
   const { t } = useFormatter();
-  if (listing?.status === 'rejected' && step !== 'summary') {
-    return (
-      <Notice
-        isError
-        icon="alert-circle"
-        message={t('posting.mine.rejectReason', {
-          reason: listing.rejectReason,
-        })}
-      />
-    );
-  }
   if (listing && isContentApproved(listing.status) && step !== 'photos') {
     return <Notice message={t('posting.editor.editNeedsReview')} />;
   }
@@ -107,6 +97,9 @@ export function ListingEditor({
               onPress: discardRestoredInput,
             }}
           />
+        )}
+        {target.listing && step !== 'summary' && (
+          <ModeratorReason listing={target.listing} />
         )}
         {!target.isUnclaimed && (
           <ReviewNotice listing={target.listing} step={step} />
