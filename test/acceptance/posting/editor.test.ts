@@ -50,7 +50,7 @@ it('accepts a phone and a price in Bangla digits', async () => {
   const app = await renderApp({ user, link: 'post?categoryId=land' });
   await app.press('For sale', 'radio');
   await app.fill('Phone', '+৮৮০ ১০০০-০০০০০১');
-  await app.fill('Price (optional)', '১২,৫০,০০০');
+  await app.fill('Price', '১২,৫০,০০০');
   await app.findByText('12 lakh 50 thousand taka');
 
   await advanceToSummary(app);
@@ -65,7 +65,7 @@ it('selects a monthly price for a property that is for rent', async () => {
   const app = await renderApp({ user, link: 'post?categoryId=apartment' });
 
   await app.press('For rent', 'radio');
-  await app.fill('Rent (optional)', '9000');
+  await app.fill('Rent', '9000');
 
   expect(await app.findByRole('radio', { name: 'Per month' })).toBeChecked();
 });
