@@ -1,0 +1,3 @@
+match /matrimonyProfiles/{userId} {
+  allow get: if isUser(userId);
+}

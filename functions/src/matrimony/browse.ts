@@ -1,0 +1,79 @@
+import type { Query } from 'firebase-admin/firestore';
+import { MAX_AGE, MIN_AGE } from '../../../src/domain/matrimony/age';
+import {
+  browseMembersContract,
+  getMemberContract,
+} from '../../../src/domain/matrimony/contracts';
+import {
+  getFilterKey,
+  type MemberFilter,
+} from '../../../src/domain/matrimony/memberFilter';
+import type { MatrimonyProfile } from '../../../src/domain/matrimony/profile';
+import { defineCallable } from '../core/callable';
+import { readResultPage } from '../core/paging';
+import { MEMBER_PAGE_SIZE, readAsMember, toVisibleMembers } from './members';
+import { findProfileByPublicId, profileCollection } from './records';
+
+const MAX_DISJUNCTION_COUNT = 30;
+
+/** Lists the ages of a range, because a range filter would force the results into age order. */
+function createProfileQueries({
+  ageRange,
+  ...attributes
+}: MemberFilter): Query[] {
+  const query = profileCollection
+    .where('isListed', '==', true)
+    .where('filterKeys', 'array-contains', getFilterKey(attributes));
+  if (ageRange.min === null && ageRange.max === null) {
+    return [query];
+  }
+  const minAge = ageRange.min ?? MIN_AGE;
+  const maxAge = ageRange.max ?? MAX_AGE;
+  const ages = Array.from(
+    { length: maxAge - minAge + 1 },
+    (_, index) => minAge + index,
+  );
+  const queries: Query[] = [];
+  while (ages.length > 0) {
+    queries.push(
+      query.where('age', 'in', ages.splice(0, MAX_DISJUNCTION_COUNT)),
+    );
+  }
+  return queries;
+}
+
+export const browseMembers = defineCallable(
+  browseMembersContract,
+  'account',
+  ({ cursor, ...filter }, { caller }) =>
+    readAsMember(caller.id, async transaction => {
+      const page = await readResultPage<MatrimonyProfile>(
+        createProfileQueries(filter),
+        {
+          orderField: 'createdAt',
+          direction: 'desc',
+          pageSize: MEMBER_PAGE_SIZE,
+          cursor,
+        },
+      );
+      return {
+        ...page,
+        items: await toVisibleMembers(transaction, page.items, caller.id),
+      };
+    }),
+);
+
+export const getMember = defineCallable(
+  getMemberContract,
+  'account',
+  ({ memberId }, { caller }) =>
+    readAsMember(caller.id, async transaction => {
+      const profile = await findProfileByPublicId(transaction, memberId);
+      const [member] = await toVisibleMembers(
+        transaction,
+        [profile],
+        caller.id,
+      );
+      return member ?? null;
+    }),
+);
