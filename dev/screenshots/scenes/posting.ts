@@ -25,17 +25,17 @@ async function openSummaryStep(context: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'posting-category', path: 'post' },
-  { name: 'posting-subcategory', path: 'post?categoryId=repair' },
-  { name: 'posting-load-error', path: 'post', network: 'unreachable' },
+  { name: 'category', path: 'post' },
+  { name: 'subcategory', path: 'post?categoryId=repair' },
+  { name: 'load-error', path: 'post', network: 'unreachable' },
   ...Object.entries(CATEGORY_IDS_BY_KIND).map(([kind, categoryId]): Scene => ({
-    name: `posting-kind-${kind}`,
+    name: `kind-${kind}`,
     path: `post?categoryId=${categoryId}`,
     login,
   })),
-  { name: 'posting-kind-property', path: 'post/provider-draft-land', login },
+  { name: 'kind-property', path: 'post/provider-draft-land', login },
   {
-    name: 'posting-details-invalid',
+    name: 'details-invalid',
     path: 'post/provider-draft-land',
     login,
     async act(context) {
@@ -44,7 +44,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'posting-hours',
+    name: 'hours',
     path: 'post?categoryId=dentist',
     login,
     async act({ press, scrollToEnd, t }) {
@@ -52,50 +52,47 @@ export const scenes: Scene[] = [
       await scrollToEnd();
     },
   },
-  { name: 'posting-edit-approved', path: 'post/hotel-river-view', login },
+  { name: 'edit-approved', path: 'post/hotel-river-view', login },
   {
-    name: 'posting-edit-rejected',
+    name: 'edit-rejected',
     path: 'post/provider-rejected-microbus',
     login,
   },
   {
-    name: 'posting-edit-refused',
+    name: 'edit-refused',
     path: 'post/hotel-river-view',
     login: 'resident',
   },
   {
-    name: 'posting-photos',
+    name: 'photos',
     path: PENDING_LISTING_PATH,
     login,
     act: openPhotoStep,
   },
   {
-    name: 'posting-photos-failed',
+    name: 'photos-failed',
+    device: {
+      pickedPhotos: [
+        { status: 'picked', photos: [{ uri: 'data:image/jpeg;base64,AAAA' }] },
+      ],
+    },
     path: 'post/provider-rejected-microbus',
     login,
     async act(context) {
       const { page, press, t } = context;
       await openPhotoStep(context);
-      const [fileChooser] = await Promise.all([
-        page.waitForEvent('filechooser'),
-        press(t('posting.photos.gallery')),
-      ]);
-      await fileChooser.setFiles({
-        name: 'notes.jpg',
-        mimeType: 'image/jpeg',
-        buffer: Buffer.from('text'),
-      });
+      await press(t('posting.photos.gallery'));
       await page.getByText(t('errors.common.notAnImage')).waitFor();
     },
   },
   {
-    name: 'posting-location-invalid',
+    name: 'location-invalid',
     path: 'post/provider-draft-land',
     login,
     act: openSummaryStep,
   },
   {
-    name: 'posting-location-no-map',
+    name: 'location-no-map',
     path: 'post/provider-draft-land',
     login,
     device: { hasMap: false, locationPermission: 'denied' },
@@ -105,7 +102,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'posting-location-coordinates',
+    name: 'location-coordinates',
     path: 'post/provider-draft-land',
     login,
     async act(context) {
@@ -114,42 +111,42 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'posting-summary',
+    name: 'summary',
     path: PENDING_LISTING_PATH,
     login,
     act: openSummaryStep,
   },
   {
-    name: 'posting-summary-offline',
+    name: 'summary-offline',
     path: PENDING_LISTING_PATH,
     login,
     network: 'offline',
     act: openSummaryStep,
   },
-  { name: 'posting-mine', path: 'my-listings', login },
+  { name: 'mine', path: 'my-listings', login },
   {
-    name: 'posting-mine-approved',
+    name: 'mine-approved',
     path: 'my-listings',
     login,
     act: ({ scrollToEnd }) => scrollToEnd(),
   },
   {
-    name: 'posting-mine-delete',
+    name: 'mine-delete',
     path: 'my-listings',
     login,
     act: ({ press, t }) => press(`${t('common.delete')}:`),
   },
-  { name: 'posting-mine-empty', path: 'my-listings', login: 'newcomer' },
+  { name: 'mine-empty', path: 'my-listings', login: 'newcomer' },
   {
-    name: 'posting-mine-offline',
+    name: 'mine-offline',
     path: 'my-listings',
     login,
     network: 'offline',
   },
-  { name: 'posting-mine-signed-out', path: 'my-listings' },
-  { name: 'posting-unclaimed', path: 'unclaimed-listings', login: 'moderator' },
+  { name: 'mine-signed-out', path: 'my-listings' },
+  { name: 'unclaimed', path: 'unclaimed-listings', login: 'moderator' },
   {
-    name: 'posting-unclaimed-search',
+    name: 'unclaimed-search',
     path: 'unclaimed-listings',
     login: 'moderator',
     async act({ page, fill, t }) {
@@ -158,7 +155,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'posting-unclaimed-new',
+    name: 'unclaimed-new',
     path: 'unclaimed-listings/new',
     login: 'moderator',
   },

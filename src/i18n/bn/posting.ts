@@ -36,7 +36,7 @@ export const posting: typeof english = {
     exceptFriday: 'শুক্রবার বাদে',
     onlyFriday: 'শুধু শুক্রবার',
   },
-  offline: 'পোস্ট বদলাতে ইন্টারনেট লাগবে।',
+  offline: 'এখন পোস্ট দেওয়া বা বদলানো যাবে না।',
   loadFailed: 'পোস্টগুলো আনা যায়নি',
   editor: {
     stepPosition: 'ধাপ {{position}}/{{total}}',
@@ -51,6 +51,7 @@ export const posting: typeof english = {
       summary: 'পরের ধাপ',
     },
     searchCategories: 'ফার্মেসি, জমি, মিস্ত্রি…',
+    doctorTitle: 'ডা. {{name}}',
     allCategories: 'সব বিভাগ',
     otherCategory: 'অন্যান্য',
     noCategories: 'পোস্ট দেওয়ার মতো কোনো বিভাগ এখনো নেই',
@@ -67,7 +68,7 @@ export const posting: typeof english = {
       'কিছু বদলে জমা দিলে মডারেটর আবার অনুমোদন না করা পর্যন্ত পোস্টটি কেউ দেখবেন না।',
     restored: 'গতবার যা লিখে জমা দেননি, তা এখানে আছে।',
     startOver: 'নতুন করে লিখুন',
-    offline: 'ইন্টারনেট এলে জমা দিতে পারবেন। যা লিখছেন তা ফোনে থাকবে।',
+    offline: 'সংযোগ ফিরলে জমা দিতে পারবেন। যা লিখছেন তা ফোনে থাকবে।',
     ownerOnly: 'শুধু মালিক এই পোস্ট বদলাতে পারেন',
   },
   fields: {

@@ -37,7 +37,7 @@ export const posting = {
     exceptFriday: 'Every day but Friday',
     onlyFriday: 'Fridays only',
   },
-  offline: 'Listings can be changed only with internet.',
+  offline: 'Listings cannot be posted or changed now.',
   loadFailed: 'Could not load the listings',
   editor: {
     stepPosition: 'Step {{position}} of {{total}}',
@@ -52,6 +52,7 @@ export const posting = {
       summary: 'Next: check',
     },
     searchCategories: 'Pharmacy, land, electrician…',
+    doctorTitle: 'Dr. {{name}}',
     allCategories: 'All categories',
     otherCategory: 'Other',
     noCategories: 'There are no categories to post in yet',

@@ -45,7 +45,10 @@ export function PhotoTile({
   return (
     <View style={styles.cell}>
       <View style={[styles.tile, isHighlighted && styles.highlighted]}>
-        <View style={styles.picture}>{children}</View>
+        <View style={styles.picture}>
+          <Icon name="image-outline" color={colors.inputBorder} />
+          {children}
+        </View>
         {onPressCaption ? (
           <Touchable
             aria-label={t('posting.photos.actionLabel', {
@@ -142,7 +145,12 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.primarySoft,
   },
-  picture: { aspectRatio: 1, backgroundColor: colors.muted },
+  picture: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.muted,
+  },
   image: { position: 'absolute', width: '100%', height: '100%' },
   overlay: {
     alignItems: 'center',

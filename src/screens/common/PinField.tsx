@@ -13,7 +13,7 @@ import { IconText } from '../../components/IconText';
 import { Row } from '../../components/Layout';
 import { IconPin, PIN_SIZE } from '../../components/MapPins';
 import { Notice } from '../../components/Notice';
-import { radii } from '../../config/theme';
+import { colors, radii } from '../../config/theme';
 import {
   getArea,
   HEADQUARTERS_AREA_ID,
@@ -97,6 +97,7 @@ export function PinField<Values extends FieldValues, Output>({
     setMapCenter(coordinates);
   }
 
+  const error = (lat.fieldState.error ?? lng.fieldState.error)?.message;
   const marker = pin && {
     ...pin,
     key: 'pin',
@@ -106,17 +107,14 @@ export function PinField<Values extends FieldValues, Output>({
   };
 
   return (
-    <Field
-      {...fieldProps}
-      error={(lat.fieldState.error ?? lng.fieldState.error)?.message}
-    >
+    <Field {...fieldProps} error={error}>
       {MapView && (
         <MapView
           isInteractive
           region={region}
           markers={marker ? [marker] : []}
           onPress={setPin}
-          style={styles.map}
+          style={[styles.map, !!error && styles.invalidMap]}
         />
       )}
       {pin ? (
@@ -184,4 +182,5 @@ export function PinField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   map: { height: 220, borderRadius: radii.card, overflow: 'hidden' },
+  invalidMap: { borderWidth: 2, borderColor: colors.danger },
 });

@@ -23,12 +23,6 @@ import { ModeratorReason } from './ModeratorReason';
 import type { GetActionButtonProps } from './useListingAction';
 import { useOwnerActions } from './useOwnerActions';
 
-const STATUS_ACTION_ICONS = {
-  pause: 'pause-outline',
-  resume: 'play-outline',
-  withdraw: 'arrow-undo-outline',
-} as const;
-
 function getStatusActionName(listing: StoredListing) {
   if (canOwnerResume(listing)) {
     return 'resume';
@@ -113,7 +107,6 @@ export function OwnedListingCard({
         <Row fill wrap>
           <Button
             {...getLabels(t('common.edit'))}
-            icon="create-outline"
             variant="secondary"
             isCompact
             onPress={() => navigation.navigate('ListingEditor', params)}
@@ -122,7 +115,6 @@ export function OwnedListingCard({
             <Button
               {...getLabels(t(`posting.mine.${statusActionName}`))}
               {...getButtonProps(actions[statusActionName])}
-              icon={STATUS_ACTION_ICONS[statusActionName]}
               variant="secondary"
               isCompact
             />
@@ -130,7 +122,6 @@ export function OwnedListingCard({
           {listing.status === 'approved' && isBookableKind(values.kind) && (
             <Button
               {...getLabels(t('posting.mine.closedDates'))}
-              icon="calendar-outline"
               variant="secondary"
               isCompact
               onPress={() => navigation.navigate('ClosedDates', params)}

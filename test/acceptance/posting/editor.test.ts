@@ -1,10 +1,11 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { FakeMapView } from '../../../dev/fakes/FakeMapView';
 import { loadStarterCategories } from '../../fixtures/directory';
 import { readRecords } from '../../fixtures/documents';
 import { createTestUser, type TestUser } from '../../fixtures/users';
 import {
   advanceToSummary,
+  completeLocationStep,
   submitListingThroughScreens,
 } from '../../support/postingFlow';
 import { renderApp, restartApp, type TestApp } from '../../support/renderApp';
@@ -146,6 +147,64 @@ it('creates one listing when a submission is retried after a lost response', asy
   await app.findByText('Pending');
   expect(await readRecords('listings')).toMatchObject([
     { title: 'Pharmacy, Hajiganj' },
+  ]);
+});
+
+it('signs a guest in on submit and keeps the input', async () => {
+  const app = await renderApp({ link });
+  await app.fill('Title', 'Meghna Pharmacy');
+  await app.fill('Phone', '01000000021');
+  await advanceToSummary(app);
+
+  await app.press('Submit');
+  await app.press('Use email instead');
+  await app.fill('Email', user.email);
+  await app.fill('Password', user.password);
+  await app.press('Sign in');
+
+  await app.findByText('Pending');
+  expect(await readRecords('listings')).toMatchObject([
+    { title: 'Meghna Pharmacy', ownerId: user.id },
+  ]);
+});
+
+it('updates a suggested title when the area changes', async () => {
+  const app = await renderApp({ user, link });
+  await app.press('Next: photos');
+
+  await app.press('Area: Hajiganj');
+  await app.press('Kachua', 'radio');
+  await completeLocationStep(app);
+
+  expect(app.getByText('Pharmacy, Kachua')).toBeOnTheScreen();
+});
+
+it('keeps a typed title when the category changes', async () => {
+  const app = await renderApp({ user, link });
+  await app.fill('Title', 'Meghna Store');
+
+  await app.press('Category: Pharmacy');
+  await app.press('Shops');
+  await app.press('Grocery');
+
+  await app.findByRole('button', { name: 'Category: Grocery' });
+  expect(app.getByDisplayValue('Meghna Store')).toBeOnTheScreen();
+});
+
+it('keeps the remaining hours when the first period is removed', async () => {
+  const app = await renderApp({ user, link });
+  await app.press('Every day but Friday');
+  await app.press('Add other hours');
+  await app.press('24 hours', 'switch');
+
+  fireEvent.press(
+    app.getAllByRole('button', { name: 'Remove these hours' })[0],
+  );
+  await advanceToSummary(app);
+  await submitSummary(app);
+
+  expect(await readRecords('listings')).toMatchObject([
+    { hours: [{ days: [5], open: '00:00', close: '00:00' }] },
   ]);
 });
 

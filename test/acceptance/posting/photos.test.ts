@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { MAX_PHOTO_BYTES } from '../../../src/domain/photos/photo';
 import type { LocalPhoto } from '../../../src/platform/types';
 import { createListing, loadStarterCategories } from '../../fixtures/directory';
@@ -73,9 +72,7 @@ it('stays on the step until a failed upload is removed', async () => {
   await app.press('Remove photo 1');
   await app.press('Next: check');
 
-  await waitFor(() =>
-    expect(app.getByText('Check and send')).toBeOnTheScreen(),
-  );
+  expect(await app.findByText('Check and send')).toBeOnTheScreen();
 });
 
 it.each([

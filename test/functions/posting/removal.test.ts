@@ -3,6 +3,7 @@ import { accountHooks } from '../../../functions/src/posting/accountHooks';
 import { deleteListing } from '../../../functions/src/posting/deleteListing';
 import { submitListing } from '../../../functions/src/posting/submitListing';
 import { DAY_MS } from '../../../src/domain/time/dhakaTime';
+import { readBooking, requestListingAs } from '../../fixtures/bookings';
 import {
   buildListing,
   createListing,
@@ -52,7 +53,24 @@ describe('deleteListing', () => {
     expect(await readRecords('photoFiles')).toEqual([]);
   });
 
-  // BOOKING
+  it('cancels a future booking', async () => {
+    const { id: listingId } = await createListing({
+      ownerId: owner.id,
+      categoryId: 'plumber',
+    });
+    const bookingId = await requestListingAs(
+      await createTestUser(),
+      { listingId, startAt: now + 2 * DAY_MS },
+      now,
+    );
+
+    await deleteListing.run({ listingId }, owner.id, now);
+
+    expect(await readBooking(bookingId)).toMatchObject({
+      status: 'cancelled',
+      reasonCode: 'listingDeleted',
+    });
+  });
 
   it('rejects a listing of another account', async () => {
     await expect(

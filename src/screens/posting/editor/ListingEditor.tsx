@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { FormScrollView } from '../../../components/form/FormScrollView';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -134,6 +135,10 @@ export function ListingEditor({
           />
         )}
       </FormScrollView>
+      {/* Blocks edits that the request in flight would not include. */}
+      {save.pendingMode && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Screen>
   );
 }

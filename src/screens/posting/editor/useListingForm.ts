@@ -23,7 +23,8 @@ const unsentInputSchema = z.object({
 
 /** Returns the editor's form, and keeps its unsent input on the phone. */
 export function useListingForm(target: EditorTarget) {
-  const { getInitialValues, prefillCategory } = usePrefill(target);
+  const { getInitialValues, getUpdatedTitle, prefillCategory } =
+    usePrefill(target);
   const [unsentInput, setUnsentInput] = useStoredValue({
     scope: 'account',
     key: `${target.isUnclaimed ? 'unclaimedListingInput' : 'listingInput'}:${target.listing?.id ?? 'new'}`,
@@ -54,7 +55,10 @@ export function useListingForm(target: EditorTarget) {
     { maxWait: STORE_INTERVAL_MS },
   );
 
-  const handleChange = useEffectEvent(() => {
+  const handleChange = useEffectEvent((fieldName?: string) => {
+    if (fieldName === 'area') {
+      form.setValue('title', getUpdatedTitle(form.getValues()));
+    }
     setHasChanges(JSON.stringify(form.getValues()) !== unchangedJson.current);
     storeInput();
   });
@@ -63,7 +67,7 @@ export function useListingForm(target: EditorTarget) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: () => handleChange(),
+        callback: ({ name }) => handleChange(name),
       }),
     [subscribe],
   );

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 import { hasErrorCode } from '../../../domain/callables/AppError';
 import {
   saveListingDraftContract,
@@ -68,6 +69,7 @@ export function useListingSave(
   });
 
   async function saveListing(mode: SaveMode) {
+    Keyboard.dismiss();
     if (await requireAccount()) {
       mutation.mutate(mode, { onSuccess: onSaved });
     }

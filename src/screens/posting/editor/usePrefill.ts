@@ -3,8 +3,11 @@ import type {
   ListingKind,
 } from '../../../domain/categories/category';
 import { getChildCategories } from '../../../domain/categories/categoryTree';
-import { HEADQUARTERS_AREA_ID, type AreaId } from '../../../domain/geo/areas';
-import { MAX_TITLE_LENGTH } from '../../../domain/listings/listing';
+import {
+  AREAS,
+  HEADQUARTERS_AREA_ID,
+  type AreaId,
+} from '../../../domain/geo/areas';
 import { applyCategory } from '../../../domain/posting/categoryDefaults';
 import {
   createBlankValues,
@@ -24,40 +27,56 @@ const PERSONAL_KINDS: ListingKind[] = [
   'lawyer',
   'contact',
 ];
+const DOCTOR_PREFIX = /^(dr|ডা)[.:ঃ\s]+/i;
 
 /** Returns the functions that fill the form from the listing, the account and the category. */
 export function usePrefill({ listing, categoryId, isUnclaimed }: EditorTarget) {
-  const { formatName, formatArea, formatPhone, formatNumber } = useFormatter();
+  const { t, formatName, formatArea, formatPhone, formatNumber } =
+    useFormatter();
   const categories = useReferenceData('categories').data ?? [];
   const currentAreaId = useCurrentAreaId();
   const { user } = useSession();
   const owner = isUnclaimed ? null : user;
 
   function suggestTitle(category: Category, areaId: AreaId): string {
-    const title =
-      owner && PERSONAL_KINDS.includes(category.kind)
-        ? `${owner.name} – ${formatName(category)}`
-        : `${formatName(category)}, ${formatArea(areaId)}`;
-    return title.slice(0, MAX_TITLE_LENGTH);
+    if (!owner || !PERSONAL_KINDS.includes(category.kind)) {
+      return `${formatName(category)}, ${formatArea(areaId)}`;
+    }
+    return category.kind === 'doctor'
+      ? t('posting.editor.doctorTitle', {
+          name: owner.name.replace(DOCTOR_PREFIX, ''),
+        })
+      : `${owner.name} – ${formatName(category)}`;
   }
 
-  /** Replaces the title only while it is blank or the previous category's suggestion. */
+  function findCategory(id: string | undefined): Category | undefined {
+    return categories.find(category => category.id === id);
+  }
+
+  /** Returns the suggestion for `category` and `values.area`, unless the user wrote the title. */
+  function getUpdatedTitle(
+    values: ListingFormValues,
+    category = findCategory(values.categoryId),
+  ): string {
+    const currentCategory = findCategory(values.categoryId);
+    const isReplaceable =
+      values.title === '' ||
+      (currentCategory &&
+        AREAS.some(
+          area => values.title === suggestTitle(currentCategory, area.id),
+        ));
+    return category && isReplaceable
+      ? suggestTitle(category, values.area)
+      : values.title;
+  }
+
   function prefillCategory(
     values: ListingFormValues,
     category: Category,
   ): ListingFormValues {
-    const previousCategory = categories.find(
-      ({ id }) => id === values.categoryId,
-    );
-    const isTitleReplaceable =
-      values.title === '' ||
-      (previousCategory &&
-        values.title === suggestTitle(previousCategory, values.area));
     return {
       ...applyCategory(values, category),
-      title: isTitleReplaceable
-        ? suggestTitle(category, values.area)
-        : values.title,
+      title: getUpdatedTitle(values, category),
     };
   }
 
@@ -69,11 +88,11 @@ export function usePrefill({ listing, categoryId, isUnclaimed }: EditorTarget) {
       owner?.area ?? currentAreaId ?? HEADQUARTERS_AREA_ID,
       owner?.phone ? formatPhone(owner.phone) : '',
     );
-    const category = categories.find(({ id }) => id === categoryId);
+    const category = findCategory(categoryId);
     return category && getChildCategories(categories, category.id).length === 0
       ? prefillCategory(values, category)
       : values;
   }
 
-  return { getInitialValues, prefillCategory };
+  return { getInitialValues, getUpdatedTitle, prefillCategory };
 }
