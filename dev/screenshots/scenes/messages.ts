@@ -1,3 +1,4 @@
+import { db } from '../../../functions/src/core/admin';
 import type { Scene, SceneContext } from '../scene';
 
 const LIST_PATH = 'activity?tab=messages';
@@ -12,13 +13,24 @@ async function composeFromListing({ press, fill, t }: SceneContext) {
   await fill(t('messages.composer.placeholder'), 'আজ বিকেলে আসতে পারবেন?');
 }
 
+/** Presence expires by itself, so this leaves the sample data as it was. */
+async function simulateAgentTyping({ page, t }: SceneContext) {
+  await db.doc('threads/support-provider/presence/sample-agent').set({
+    userId: 'sample-agent',
+    side: 'responder',
+    isTyping: true,
+    updatedAt: new Date(),
+  });
+  await page.getByText(t('messages.presence.typing')).waitFor();
+}
+
 export const scenes: Scene[] = [
-  { name: 'messages-list', path: LIST_PATH, login: 'resident' },
-  { name: 'messages-list-provider', path: LIST_PATH, login: 'provider' },
-  { name: 'messages-list-empty', path: LIST_PATH, login: 'newcomer' },
-  { name: 'messages-chat', path: THREAD_PATH, login: 'resident' },
+  { name: 'list', path: LIST_PATH, login: 'resident' },
+  { name: 'list-provider', path: LIST_PATH, login: 'provider' },
+  { name: 'list-empty', path: LIST_PATH, login: 'newcomer' },
+  { name: 'chat', path: THREAD_PATH, login: 'resident' },
   {
-    name: 'messages-chat-offline',
+    name: 'chat-offline',
     path: THREAD_PATH,
     login: 'provider',
     network: 'offline',
@@ -26,30 +38,30 @@ export const scenes: Scene[] = [
       fill(t('messages.composer.placeholder'), 'আপনাকেও ধন্যবাদ।'),
   },
   {
-    name: 'messages-chat-new',
+    name: 'chat-new',
     path: 'listings/plumber-jalal',
     act: composeFromListing,
   },
   {
-    name: 'messages-chat-failed',
+    name: 'chat-failed',
     path: 'listings/plumber-jalal',
     login: 'resident',
     async act(context) {
       const { page, press, t } = context;
-      await page.route('**/api', route => route.abort());
+      await page.route('**/api', route => route.abort(), { times: 1 });
       await composeFromListing(context);
       await press(t('messages.composer.send'));
       await page.getByText(t('messages.status.failed')).waitFor();
     },
   },
   {
-    name: 'messages-chat-menu',
+    name: 'chat-menu',
     path: THREAD_PATH,
     login: 'resident',
     act: openMenu,
   },
   {
-    name: 'messages-chat-report',
+    name: 'chat-report',
     path: THREAD_PATH,
     login: 'resident',
     async act(context) {
@@ -58,44 +70,59 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'messages-chat-blocked',
+    name: 'chat-confirm-block',
+    path: THREAD_PATH,
+    login: 'resident',
+    async act(context) {
+      await openMenu(context);
+      await context.press(context.t('messages.block.action'));
+    },
+  },
+  {
+    name: 'chat-blocked',
     path: 'threads/thread-land',
     login: 'provider',
   },
-  { name: 'messages-chat-signed-out', path: THREAD_PATH },
-  { name: 'messages-chat-unavailable', path: THREAD_PATH, login: 'newcomer' },
+  { name: 'chat-signed-out', path: THREAD_PATH },
+  { name: 'chat-unavailable', path: THREAD_PATH, login: 'newcomer' },
   {
-    name: 'messages-blocked-people',
+    name: 'blocked-people',
     path: 'blocked-people',
     login: 'provider',
   },
   {
-    name: 'messages-blocked-people-empty',
+    name: 'blocked-people-empty',
     path: 'blocked-people',
     login: 'newcomer',
   },
-  { name: 'messages-support', path: 'support', login: 'resident' },
+  { name: 'support', path: 'support', login: 'resident' },
   {
-    name: 'messages-support-offline',
+    name: 'support-offline',
     path: 'support',
     network: 'offline',
     act: ({ page }) =>
       page.getByRole('button', { expanded: false }).nth(1).click(),
   },
-  { name: 'messages-support-chat', path: 'support/chat', login: 'provider' },
+  { name: 'support-chat', path: 'support/chat', login: 'provider' },
   {
-    name: 'messages-support-chat-new',
+    name: 'support-chat-new',
     path: 'support/chat',
     login: 'newcomer',
   },
   {
-    name: 'messages-support-chat-resolved',
+    name: 'support-chat-resolved',
     path: 'support/chat',
     login: 'resident',
   },
-  { name: 'messages-queue', path: 'support/queue', login: 'agent' },
   {
-    name: 'messages-queue-chat',
+    name: 'support-chat-typing',
+    path: 'support/chat',
+    login: 'provider',
+    act: simulateAgentTyping,
+  },
+  { name: 'queue', path: 'support/queue', login: 'agent' },
+  {
+    name: 'queue-chat',
     path: 'threads/support-provider',
     login: 'agent',
   },

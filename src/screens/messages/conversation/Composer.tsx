@@ -32,6 +32,7 @@ export function Composer({
   const { data: body, error } = messageBodySchema.safeParse(text, {
     error: issue => translateIssue(issue, t),
   });
+  const isEmpty = text === '';
   const lengthIssue = error?.issues.find(({ code }) => code === 'too_big');
 
   function changeText(newText: string) {
@@ -63,17 +64,25 @@ export function Composer({
             !isOnline && styles.disabledBox,
           ]}
         >
+          {isEmpty && (
+            <AppText aria-hidden color="textCaption" style={styles.padding}>
+              {t('messages.composer.placeholder')}
+            </AppText>
+          )}
           <TextInput
             aria-label={t('messages.composer.placeholder')}
-            placeholder={t('messages.composer.placeholder')}
-            placeholderTextColor={colors.textCaption}
             value={text}
             onChangeText={changeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             editable={isOnline}
             multiline
-            style={styles.input}
+            // An empty input takes the placeholder's size, so the box shrinks after a send.
+            style={[
+              styles.padding,
+              styles.input,
+              isEmpty && StyleSheet.absoluteFill,
+            ]}
           />
         </View>
         <IconButton
@@ -93,18 +102,16 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
     borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
   focusedBox: { borderColor: colors.primary },
   disabledBox: { borderColor: colors.border, backgroundColor: colors.screen },
+  padding: { paddingHorizontal: spacing.lg, paddingVertical: 11 },
   input: {
     ...typography.body,
     maxHeight: 120,
-    paddingHorizontal: 0,
-    paddingVertical: 11,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -2,6 +2,7 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import uuid from 'react-native-uuid';
 import { z } from 'zod';
+import { hasErrorCode } from '../../../domain/callables/AppError';
 import { openThreadContract } from '../../../domain/messages/contracts';
 import type {
   ListenedMessage,
@@ -81,7 +82,12 @@ export function useOutbox(
       });
     },
     onSuccess: (_result, { id }) => removeEntry(id),
-    onError: showError,
+    onError(error) {
+      // The failed bubble explains a network error, and a toast would cover its retry button.
+      if (!hasErrorCode(error, 'common.network')) {
+        showError(error);
+      }
+    },
   });
   const sendingIds = useMutationState({
     filters: { mutationKey, status: 'pending' },
