@@ -123,12 +123,12 @@ export const messages = {
       {
         question: 'How do I list my shop or service?',
         answer:
-          'Sign in, open My Listings from Profile and add a listing. Choose a category, fill in the details and submit it. It becomes public once a moderator approves it.',
+          'Sign in, open My listings from Profile and add a listing. Choose a category, fill in the details and submit it. It becomes public once a moderator approves it.',
       },
       {
         question: 'Why is my listing missing from Search?',
         answer:
-          'Only approved listings are shown. A listing is reviewed again after every edit, and is paused after three reports. My Listings shows its status.',
+          'Only approved listings are shown. A listing is reviewed again after every edit, and is paused after three reports. My listings shows its status.',
       },
       {
         question: 'Is my booking confirmed?',
