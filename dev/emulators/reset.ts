@@ -1,4 +1,5 @@
 import { EMULATOR_HOST, ports } from './environment';
+import { fetchFromEmulator } from './fetchFromEmulator';
 import { EMULATOR_PROJECT_ID } from './settings';
 
 const LOCK_TIMEOUT_MS = 80_000;
@@ -9,10 +10,10 @@ async function deleteResource(
 ): Promise<void> {
   const url = `http://${EMULATOR_HOST}:${port}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/${resourcePath}`;
   const deadline = Date.now() + LOCK_TIMEOUT_MS;
-  let response = await fetch(url, { method: 'DELETE' });
+  let response = await fetchFromEmulator(url, { method: 'DELETE' });
   // 409 means that a trigger's transaction still holds a lock.
   while (response.status === 409 && Date.now() < deadline) {
-    response = await fetch(url, { method: 'DELETE' });
+    response = await fetchFromEmulator(url, { method: 'DELETE' });
   }
   if (!response.ok) {
     throw new Error(`DELETE ${url} returned status ${response.status}`);

@@ -18,6 +18,12 @@ export function Badge({ label, tone }: { label: string; tone: Tone }) {
   );
 }
 
+export function toBadgeText(count: number): string {
+  return count > MAX_DISPLAYED_COUNT
+    ? `${MAX_DISPLAYED_COUNT}+`
+    : String(count);
+}
+
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }) {
   const { formatDigits } = useFormatter();
@@ -31,9 +37,7 @@ export function CountBadge({ count }: { count: number }) {
         color="textInverse"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {formatDigits(
-          count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count,
-        )}
+        {formatDigits(toBadgeText(count))}
       </AppText>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { CountBadge } from '../components/Badge';
+import { CountBadge, toBadgeText } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { colors, radii, shadows, spacing } from '../config/theme';
@@ -54,7 +54,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps) {
-  const { t } = useFormatter();
+  const { t, formatDigits } = useFormatter();
   return (
     <View
       role="tablist"
@@ -63,12 +63,20 @@ export function TabBar({
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const isSelected = index === state.index;
+        const badgeCount = Number(
+          descriptors[route.key]?.options.tabBarBadge ?? 0,
+        );
+        const label = t(`tabs.${name}`);
         const labelColor = isSelected ? 'text' : 'textCaption';
         return (
           <Touchable
             key={route.key}
             role="tab"
-            aria-label={t(`tabs.${name}`)}
+            aria-label={
+              badgeCount > 0
+                ? `${formatDigits(toBadgeText(badgeCount))} ${label}`
+                : label
+            }
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name, route.params)}
             style={[styles.tab, name === 'Emergency' && styles.raisedTab]}
@@ -76,9 +84,7 @@ export function TabBar({
             <TabIcon
               name={name}
               isSelected={isSelected}
-              badgeCount={Number(
-                descriptors[route.key]?.options.tabBarBadge ?? 0,
-              )}
+              badgeCount={badgeCount}
             />
             <AppText
               variant="captionStrong"
@@ -86,7 +92,7 @@ export function TabBar({
               align="center"
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
-              {t(`tabs.${name}`)}
+              {label}
             </AppText>
           </Touchable>
         );
