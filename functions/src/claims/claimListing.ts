@@ -13,8 +13,7 @@ import type { CodeScope } from '../accounts/codes/storedCode';
 import { db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { toRecord } from '../core/documents';
-
-const listingCollection = db.collection('listings');
+import { listingCollection } from '../listingIndex/publisher';
 
 function assertClaimable(
   listing: Listing | null,

@@ -1,6 +1,7 @@
 import { AsyncContent } from '../../components/AsyncContent';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import type { Listing } from '../../domain/listings/listing';
 import { getListingPermissions } from '../../domain/listings/permissions';
 import { useListing } from '../../hooks/useListing';
@@ -11,14 +12,11 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ClaimFlow } from './ClaimFlow';
 
-function ClaimContent({ listing }: { listing: Listing | null }) {
+function ClaimOutcome({ listing }: { listing: Listing | null }) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { user } = useSession();
 
-  if (listing && getListingPermissions(listing, user).canClaim) {
-    return <ClaimFlow listing={listing} />;
-  }
   if (user && listing?.ownerId === user.id) {
     return (
       <EmptyState
@@ -27,7 +25,7 @@ function ClaimContent({ listing }: { listing: Listing | null }) {
         title={t('claims.done.title')}
         message={t('claims.done.message', { title: listing.title })}
         action={{
-          label: t('accounts.menu.myListings'),
+          label: t('posting.mine.title'),
           onPress: () => navigation.replace('MyListings'),
         }}
       />
@@ -49,6 +47,7 @@ function ClaimContent({ listing }: { listing: Listing | null }) {
 
 export function ClaimListingScreen({ route }: ScreenProps<'ClaimListing'>) {
   const { t } = useFormatter();
+  const { user } = useSession();
   const listingQuery = useListing(route.params.listingId);
   return (
     <Screen
@@ -57,7 +56,15 @@ export function ClaimListingScreen({ route }: ScreenProps<'ClaimListing'>) {
       banner={<OfflineBanner reason={t('accounts.offline')} />}
     >
       <AsyncContent state={listingQuery}>
-        {listing => <ClaimContent listing={listing} />}
+        {listing =>
+          listing && getListingPermissions(listing, user).canClaim ? (
+            <ClaimFlow listing={listing} />
+          ) : (
+            <ScrollContent isFullBleed>
+              <ClaimOutcome listing={listing} />
+            </ScrollContent>
+          )
+        }
       </AsyncContent>
     </Screen>
   );

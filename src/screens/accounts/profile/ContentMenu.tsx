@@ -11,7 +11,7 @@ export function ContentMenu({ isSignedIn }: { isSignedIn: boolean }) {
         <MenuRow
           icon="storefront"
           tone="amber"
-          label={t('accounts.menu.myListings')}
+          label={t('posting.mine.title')}
           onPress={() => navigation.navigate('MyListings')}
         />
       )}

@@ -59,13 +59,13 @@ function AccountSettingRows({ user }: { user: User }) {
       <MenuRow
         icon="notifications"
         tone="amber"
-        label={t('accounts.menu.notifications')}
+        label={t('notifications.settings.title')}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <MenuRow
         icon="ban"
         tone="neutral"
-        label={t('accounts.menu.blockedPeople')}
+        label={t('messages.blockedPeople.title')}
         onPress={() => navigation.navigate('BlockedPeople')}
       />
     </>

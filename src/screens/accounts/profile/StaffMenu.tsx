@@ -24,7 +24,7 @@ export function StaffMenu({ role }: { role: Exclude<Role, 'resident'> }) {
         <MenuRow
           icon="chatbubbles"
           tone="violet"
-          label={t('accounts.menu.supportQueue')}
+          label={t('messages.queue.title')}
           badgeCount={supportQueueCount}
           onPress={() => navigation.navigate('SupportQueue')}
         />
