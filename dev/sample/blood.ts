@@ -37,7 +37,7 @@ const DONORS: [name: string, ...profile: ProfileRow][] = [
   ['নাঈম গাজী', 'O+', 'haimchar', 30],
   ['সাইফুল মিজি', 'AB+', 'matlab-north', 160],
   ['রুবেল প্রধান', 'A-', 'hajiganj', 210],
-  ['কামরুল হক', 'O-', 'faridganj', 135],
+  ['কামরুল হক', 'B-', 'faridganj', 135],
 ];
 
 interface SampleRequest extends Omit<
@@ -147,6 +147,7 @@ async function saveRequest(
 export async function loadSampleBlood({ now }: SampleContext): Promise<void> {
   await Promise.all([
     saveProfile('sample-donor', ['B+', 'hajiganj', 155], now),
+    saveProfile('sample-owner', ['O-', 'chandpur-sadar', 30, 'confirmed'], now),
     ...DONORS.map(async ([name, ...profile], index) => {
       const { id } = await createAccount({
         id: `sample-donor-${index}`,

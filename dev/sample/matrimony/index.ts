@@ -16,7 +16,12 @@ import {
 } from '../../../src/domain/time/dhakaTime';
 import type { SampleContext } from '../context';
 import { createAccount } from '../createAccount';
-import { LOGIN_MEMBER, OTHER_MEMBERS, type SampleMember } from './members';
+import {
+  HIDDEN_MEMBER,
+  LOGIN_MEMBER,
+  OTHER_MEMBERS,
+  type SampleMember,
+} from './members';
 import { renderPortrait } from './portrait';
 
 const LOGIN_UID = 'sample-member';
@@ -39,7 +44,7 @@ async function saveMember(
     birthDate: `${getDateParts(getDhakaDate(now)).year - age}-01-01`,
     photoIds,
     isPhotoPublic: photo?.isPublic ?? false,
-    visible: true,
+    visible: fields.visible ?? true,
   };
   const reference = profileCollection.doc(uid);
   const batch = db.batch();
@@ -68,6 +73,7 @@ export async function loadSampleMatrimony({
 }: SampleContext): Promise<void> {
   await Promise.all([
     saveMember(LOGIN_UID, LOGIN_MEMBER, now),
+    saveMember('sample-provider', HIDDEN_MEMBER, now),
     ...OTHER_MEMBERS.map(async (member, index) => {
       const { id } = await createAccount({
         id: `sample-member-${index}`,

@@ -7,6 +7,7 @@ export interface SampleMember extends Pick<
 > {
   publicId: string;
   age: number;
+  visible?: boolean;
   photo?: { scarfColor: string; isPublic: boolean };
   /** As the `member` login sees them. */
   interests?: Partial<InterestPair>;
@@ -21,6 +22,19 @@ export const LOGIN_MEMBER: SampleMember = {
   education: 'master',
   area: 'matlab-south',
   about: 'চাঁদপুরে একটি ব্যাংকে কাজ করি। বাবা-মা ও ছোট বোনকে নিয়ে আমাদের পরিবার।',
+};
+
+export const HIDDEN_MEMBER: SampleMember = {
+  publicId: 'nusrat',
+  displayName: 'নুসরাত',
+  gender: 'female',
+  age: 32,
+  religion: 'islam',
+  education: 'master',
+  area: 'chandpur-sadar',
+  about: 'পেশায় চিকিৎসক। অবসরে ছবি আঁকি।',
+  photo: { scarfColor: '#0369A1', isPublic: false },
+  visible: false,
 };
 
 export const OTHER_MEMBERS: SampleMember[] = [

@@ -1,15 +1,15 @@
 import type { Scene } from '../scene';
 
 const memberScenes: Scene[] = [
-  { name: 'matrimony-browse', path: 'matrimony' },
-  { name: 'matrimony-browse-offline', path: 'matrimony', network: 'offline' },
+  { name: 'browse', path: 'matrimony' },
+  { name: 'browse-offline', path: 'matrimony', network: 'offline' },
   {
-    name: 'matrimony-browse-age',
+    name: 'browse-age',
     path: 'matrimony',
     act: ({ press, t }) => press(t('matrimony.fields.age')),
   },
   {
-    name: 'matrimony-browse-empty',
+    name: 'browse-empty',
     path: 'matrimony',
     async act({ press, fill, t }) {
       await press(t('matrimony.fields.age'));
@@ -17,57 +17,65 @@ const memberScenes: Scene[] = [
       await press(t('matrimony.filters.apply'));
     },
   },
-  { name: 'matrimony-interests-received', path: 'matrimony?tab=interests' },
+  { name: 'interests-received', path: 'matrimony?tab=interests' },
   {
-    name: 'matrimony-interests-sent',
+    name: 'interests-sent',
     path: 'matrimony?tab=interests&list=sent',
   },
   {
-    name: 'matrimony-interests-accepted',
+    name: 'interests-accepted',
     path: 'matrimony?tab=interests&list=accepted',
   },
-  { name: 'matrimony-member', path: 'matrimony/members/sadia' },
-  { name: 'matrimony-member-received', path: 'matrimony/members/sumaiya' },
-  { name: 'matrimony-member-accepted', path: 'matrimony/members/nabila' },
-  { name: 'matrimony-member-unavailable', path: 'matrimony/members/deleted' },
+  { name: 'member', path: 'matrimony/members/sadia' },
+  { name: 'member-received', path: 'matrimony/members/sumaiya' },
+  { name: 'member-accepted', path: 'matrimony/members/nabila' },
+  { name: 'member-unavailable', path: 'matrimony/members/deleted' },
   {
-    name: 'matrimony-member-report',
+    name: 'member-report',
     path: 'matrimony/members/sadia',
     act: ({ press, t }) => press(t('matrimony.report.action')),
   },
   {
-    name: 'matrimony-member-block',
+    name: 'member-block',
     path: 'matrimony/members/sadia',
     act: ({ press, t }) => press(t('matrimony.block.action')),
   },
-  { name: 'matrimony-profile', path: 'matrimony?tab=profile' },
-  {
-    name: 'matrimony-form-edit',
-    path: 'matrimony/edit-profile',
-    act: ({ scrollToEnd }) => scrollToEnd(),
-  },
+  { name: 'profile', path: 'matrimony?tab=profile' },
 ];
 
 export const scenes: Scene[] = [
-  { name: 'matrimony-intro', path: 'matrimony' },
+  { name: 'intro', path: 'matrimony' },
   {
-    name: 'matrimony-loading',
+    name: 'loading',
     path: 'matrimony',
     login: 'member',
     network: 'stalled',
   },
   {
-    name: 'matrimony-error',
+    name: 'error',
     path: 'matrimony',
     login: 'member',
     network: 'unreachable',
   },
-  { name: 'matrimony-form', path: 'matrimony/edit-profile', login: 'resident' },
+  { name: 'form', path: 'matrimony/edit-profile', login: 'resident' },
   {
-    name: 'matrimony-form-errors',
+    name: 'form-errors',
     path: 'matrimony/edit-profile',
     login: 'resident',
     act: ({ press, t }) => press(t('common.save')),
   },
+  {
+    name: 'form-photo',
+    path: 'matrimony/edit-profile',
+    login: 'provider',
+    act: ({ scrollToEnd }) => scrollToEnd(),
+  },
+  { name: 'browse-hidden', path: 'matrimony', login: 'provider' },
+  {
+    name: 'interests-empty',
+    path: 'matrimony?tab=interests',
+    login: 'provider',
+  },
+  { name: 'profile-hidden', path: 'matrimony?tab=profile', login: 'provider' },
   ...memberScenes.map((scene): Scene => ({ ...scene, login: 'member' })),
 ];

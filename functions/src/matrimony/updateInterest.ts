@@ -28,6 +28,9 @@ const INTEREST_QUOTA: Quota = {
   window: 'day',
 };
 
+/** An account's parallel interests contend for one quota counter. */
+const TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
 /** A null `status` deletes the interest. */
 function writeInterest(
   transaction: Transaction,
@@ -102,7 +105,7 @@ export const updateInterest = defineCallable(
         });
       }
       return toMember(profile, next);
-    }),
+    }, TRANSACTION_OPTIONS),
 );
 
 export const getInterestQuota = defineCallable(

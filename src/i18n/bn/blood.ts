@@ -1,7 +1,7 @@
 import type { blood as english } from '../en/blood';
 
 export const blood: typeof english = {
-  offline: 'রক্তদাতা ও অনুরোধের জন্য ইন্টারনেট লাগবে।',
+  offline: 'এখন খোঁজা বা অনুরোধ করা যাবে না।',
   tabs: { donors: 'রক্তদাতা', requests: 'অনুরোধ', profile: 'আমার তথ্য' },
   search: {
     question: 'কোন গ্রুপের রক্ত লাগবে?',
@@ -37,6 +37,10 @@ export const blood: typeof english = {
     amount: 'পরিমাণ',
     neededBy: 'কখন লাগবে',
     posted: 'অনুরোধ করা হয়েছে',
+    compatibleGroups: 'যেসব গ্রুপ দিতে পারবে',
+    answered: 'সাড়া দিয়েছেন',
+    donorCount_one: '{{count}} জন',
+    donorCount_other: '{{count}} জন',
     responseCount_one: '{{count}} জন সাড়া দিয়েছেন',
     responseCount_other: '{{count}} জন সাড়া দিয়েছেন',
     notifiedCount_one: '{{count}} জন রক্তদাতাকে জানানো হয়েছে',

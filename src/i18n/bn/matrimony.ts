@@ -1,7 +1,7 @@
 import type { matrimony as english } from '../en/matrimony';
 
 export const matrimony: typeof english = {
-  offline: 'বায়োডাটা ও আগ্রহের জন্য ইন্টারনেট লাগবে।',
+  offline: 'এখন বায়োডাটা বা আগ্রহ পাঠানো যাবে না।',
   tabs: { browse: 'খুঁজুন', interests: 'আগ্রহ', profile: 'বায়োডাটা' },
   fields: { age: 'বয়স', religion: 'ধর্ম', education: 'শিক্ষা' },
   genders: { female: 'পাত্রী', male: 'পাত্র' },
@@ -55,6 +55,8 @@ export const matrimony: typeof english = {
   },
   browse: {
     open: 'পাত্র-পাত্রী খুঁজুন',
+    hidden:
+      'আপনার বায়োডাটা লুকানো আছে। আগ্রহ জানাতে বা রাজি হতে “বায়োডাটা” থেকে সেটি চালু করুন।',
     empty: 'কোনো বায়োডাটা পাওয়া যায়নি',
     emptyHint: 'নতুন কেউ যোগ দিলে এখানে দেখবেন। কয়েক দিন পর আবার দেখুন।',
     filteredHint: 'বয়সের সীমা বাড়িয়ে বা ফিল্টার কমিয়ে দেখুন।',

@@ -54,6 +54,8 @@ export const matrimony = {
   },
   browse: {
     open: 'Browse profiles',
+    hidden:
+      'Your profile is hidden. Show it under My profile to send or accept an interest.',
     empty: 'No profiles found',
     emptyHint:
       'New members appear here as they join. Look again in a few days.',

@@ -15,7 +15,8 @@ import { useOpenRequests } from './useOpenRequests';
 export function BloodScreen({ route, navigation }: ScreenProps<'Blood'>) {
   const { t } = useFormatter();
   const currentAreaId = useCurrentAreaId();
-  const [filter, setFilter] = useState<DonorFilter>({ area: currentAreaId });
+  const [chosenFilter, setChosenFilter] = useState<DonorFilter | null>(null);
+  const filter = chosenFilter ?? { area: currentAreaId };
   const openRequests = useOpenRequests();
   const tabs = [
     { value: 'donors', label: t('blood.tabs.donors') },
@@ -55,7 +56,7 @@ export function BloodScreen({ route, navigation }: ScreenProps<'Blood'>) {
       }
     >
       {selectedTab === 'donors' && (
-        <DonorsTab filter={filter} onFilterChange={setFilter} />
+        <DonorsTab filter={filter} onFilterChange={setChosenFilter} />
       )}
       {selectedTab === 'requests' && <RequestsTab />}
       {selectedTab === 'profile' && <DonorProfileTab />}

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { FactGrid } from '../../components/FactGrid';
 import { Column, Row } from '../../components/Layout';
 import { colors, radii, spacing } from '../../config/theme';
+import { getOtherCompatibleGroups } from '../../domain/blood/bloodGroups';
 import type { BloodRequestSummary } from '../../domain/blood/contracts';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -37,6 +38,19 @@ export function RequestOverview({ request }: { request: BloodRequestSummary }) {
           {
             label: t('blood.request.posted'),
             value: formatTimeAgo(request.createdAt, now),
+          },
+          {
+            label: t('blood.request.compatibleGroups'),
+            value: [
+              request.bloodGroup,
+              ...getOtherCompatibleGroups(request.bloodGroup),
+            ].join(', '),
+          },
+          {
+            label: t('blood.request.answered'),
+            value: t('blood.request.donorCount', {
+              count: request.responseCount,
+            }),
           },
         ]}
       />

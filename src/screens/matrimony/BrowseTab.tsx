@@ -1,4 +1,5 @@
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { browseMembersContract } from '../../domain/matrimony/contracts';
 import { EMPTY_FILTER } from '../../domain/matrimony/memberFilter';
 import { usePagedCallable } from '../../hooks/usePagedCallable';
@@ -8,7 +9,15 @@ import { InterestQuota } from './InterestQuota';
 import { MemberCard } from './MemberCard';
 import { MemberFilters, type MemberFilterProps } from './MemberFilters';
 
-export function BrowseTab({ filter, onFilterChange }: MemberFilterProps) {
+interface BrowseTabProps extends MemberFilterProps {
+  isOwnProfileVisible: boolean;
+}
+
+export function BrowseTab({
+  filter,
+  onFilterChange,
+  isOwnProfileVisible,
+}: BrowseTabProps) {
   const { t } = useFormatter();
   const members = usePagedCallable(browseMembersContract, filter);
   const { ageRange, religion, area, education } = filter;
@@ -30,7 +39,14 @@ export function BrowseTab({ filter, onFilterChange }: MemberFilterProps) {
       header={
         <>
           <MemberFilters filter={filter} onFilterChange={onFilterChange} />
-          <InterestQuota />
+          {isOwnProfileVisible ? (
+            <InterestQuota />
+          ) : (
+            <Notice
+              icon="eye-off-outline"
+              message={t('matrimony.browse.hidden')}
+            />
+          )}
         </>
       }
       renderItem={member => <MemberCard member={member} />}

@@ -64,7 +64,11 @@ function MemberTabs({
       banner={<OfflineBanner reason={t('matrimony.offline')} />}
     >
       {selectedTab === 'browse' && (
-        <BrowseTab filter={filter} onFilterChange={setFilter} />
+        <BrowseTab
+          filter={filter}
+          onFilterChange={setFilter}
+          isOwnProfileVisible={profile.visible}
+        />
       )}
       {selectedTab === 'interests' && (
         <InterestsTab

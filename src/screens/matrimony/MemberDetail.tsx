@@ -11,7 +11,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { InterestButton } from './InterestButton';
 import { InterestControls } from './InterestControls';
 import { InterestQuota } from './InterestQuota';
-import { GENDER_APPEARANCES } from './ProfileSummary';
+import { GENDER_TONES } from './ProfileSummary';
 import { SafetyActions } from './SafetyActions';
 
 export function MemberDetail({
@@ -24,7 +24,8 @@ export function MemberDetail({
   const { t, formatArea } = useFormatter();
   return (
     <DetailScreen
-      {...GENDER_APPEARANCES[member.gender]}
+      icon="mdi:account-heart"
+      tone={GENDER_TONES[member.gender]}
       photoIds={getPhotoIds(member)}
       banner={<OfflineBanner reason={t('matrimony.offline')} />}
       footer={

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconText } from '../../components/IconText';
-import type { IconAppearance } from '../../components/IconTile';
 import { SummaryRow } from '../../components/SummaryRow';
 import { radii } from '../../config/theme';
 import type { Member } from '../../domain/matrimony/contracts';
@@ -11,10 +10,7 @@ import { joinDetails } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
 import { Photo } from '../common/Photo';
 
-export const GENDER_APPEARANCES: Record<Member['gender'], IconAppearance> = {
-  female: { icon: 'mdi:face-woman', tone: 'pink' },
-  male: { icon: 'mdi:face-man', tone: 'blue' },
-};
+export const GENDER_TONES = { female: 'pink', male: 'blue' } as const;
 
 interface ProfileSummaryProps {
   profile: Member | MatrimonyProfile;
@@ -31,7 +27,7 @@ export function ProfileSummary({ profile, onPress }: ProfileSummaryProps) {
           <View style={styles.picture}>
             <Avatar
               name={profile.displayName}
-              tone={GENDER_APPEARANCES[profile.gender].tone}
+              tone={GENDER_TONES[profile.gender]}
               size={64}
             />
             {profile.photo !== null && (

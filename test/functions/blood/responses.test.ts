@@ -91,6 +91,14 @@ describe('respondToBloodRequest', () => {
     ).rejects.toMatchObject({ code });
   });
 
+  it('rejects a request that has 30 responses', async () => {
+    await writeRecord(`bloodRequests/${requestId}`, { responseCount: 30 });
+
+    await expect(
+      postBloodResponse(await createDonor(), requestId),
+    ).rejects.toMatchObject({ code: 'blood.responseLimit' });
+  });
+
   it('rejects an account without a donor profile', async () => {
     await expect(
       postBloodResponse(await createTestUser(), requestId),
