@@ -4,31 +4,46 @@ const REPORT_PATH = 'listings/hotel-river-view/report';
 const EDITOR_PATH = 'moderation/categories/edit';
 
 const moderatorScenes: Scene[] = [
-  { name: 'moderation-dashboard', path: 'moderation' },
+  { name: 'dashboard', path: 'moderation' },
   {
-    name: 'moderation-dashboard-end',
+    name: 'dashboard-end',
     path: 'moderation',
     act: ({ scrollToEnd }) => scrollToEnd(),
   },
-  { name: 'moderation-offline', path: 'moderation', network: 'offline' },
-  { name: 'moderation-pending', path: 'moderation/pending' },
-  { name: 'moderation-review-new', path: 'moderation/listings/new-apartment' },
+  { name: 'offline', path: 'moderation', network: 'offline' },
+  { name: 'loading', path: 'moderation', network: 'stalled' },
   {
-    name: 'moderation-review-end',
+    name: 'history-error',
+    path: 'moderation',
+    network: 'offline',
+    async act({ page, press, t }) {
+      await page.context().setOffline(true);
+      await press(t('moderation.history.title'));
+    },
+  },
+  {
+    name: 'categories-no-matches',
+    path: 'moderation/categories',
+    act: ({ fill, t }) => fill(t('common.search'), 'qqqq'),
+  },
+  { name: 'pending', path: 'moderation/pending' },
+  { name: 'review-new', path: 'moderation/listings/new-apartment' },
+  {
+    name: 'review-end',
     path: 'moderation/listings/new-apartment',
     act: ({ scrollToEnd }) => scrollToEnd(),
   },
   {
-    name: 'moderation-review-edit',
+    name: 'review-edit',
     path: 'moderation/listings/edited-pharmacy',
   },
   {
-    name: 'moderation-review-paused',
+    name: 'review-paused',
     path: 'moderation/listings/reported-typing-job',
   },
-  { name: 'moderation-review-deleted', path: 'moderation/listings/deleted' },
+  { name: 'review-deleted', path: 'moderation/listings/deleted' },
   {
-    name: 'moderation-reject',
+    name: 'reject',
     path: 'moderation/listings/new-apartment',
     async act({ press, t }) {
       await press(t('moderation.decisions.rejectListing.action'));
@@ -36,40 +51,40 @@ const moderatorScenes: Scene[] = [
     },
   },
   {
-    name: 'moderation-pause-without-reason',
+    name: 'pause-without-reason',
     path: 'moderation/listings/reported-grocery',
     async act({ press, t }) {
       await press(t('moderation.decisions.pauseListing.action'));
       await press(t('moderation.decisions.pauseListing.sheet.submitLabel'));
     },
   },
-  { name: 'moderation-reported-listings', path: 'moderation/reports' },
-  { name: 'moderation-reported-people', path: 'moderation/reports?tab=people' },
+  { name: 'reported-listings', path: 'moderation/reports' },
+  { name: 'reported-people', path: 'moderation/reports?tab=people' },
   {
-    name: 'moderation-suspend',
+    name: 'suspend',
     path: 'moderation/reports?tab=people',
     act: ({ press, t }) => press(t('moderation.suspension.action')),
   },
-  { name: 'moderation-paused-listings', path: 'moderation/paused' },
-  { name: 'moderation-suspended-accounts', path: 'moderation/suspended' },
-  { name: 'moderation-history', path: 'moderation/history' },
-  { name: 'moderation-categories', path: 'moderation/categories' },
+  { name: 'paused-listings', path: 'moderation/paused' },
+  { name: 'suspended-accounts', path: 'moderation/suspended' },
+  { name: 'history', path: 'moderation/history' },
+  { name: 'categories', path: 'moderation/categories' },
   {
-    name: 'moderation-category-edit',
+    name: 'category-edit',
     path: `${EDITOR_PATH}?categoryId=plumber`,
   },
   {
-    name: 'moderation-category-invalid',
+    name: 'category-invalid',
     path: EDITOR_PATH,
     act: ({ press, t }) => press(t('common.save')),
   },
   {
-    name: 'moderation-category-icons',
+    name: 'category-icons',
     path: EDITOR_PATH,
     act: ({ press, t }) => press(t('moderation.categories.icon')),
   },
   {
-    name: 'moderation-category-delete',
+    name: 'category-delete',
     path: `${EDITOR_PATH}?categoryId=plumber`,
     act: ({ press, t }) => press(t('common.delete')),
   },
@@ -77,11 +92,11 @@ const moderatorScenes: Scene[] = [
 
 export const scenes: Scene[] = [
   ...moderatorScenes.map((scene): Scene => ({ ...scene, login: 'moderator' })),
-  { name: 'moderation-signed-out', path: 'moderation' },
-  { name: 'moderation-refused', path: 'moderation', login: 'resident' },
-  { name: 'moderation-report-listing', path: REPORT_PATH },
+  { name: 'signed-out', path: 'moderation' },
+  { name: 'refused', path: 'moderation', login: 'resident' },
+  { name: 'report-listing', path: REPORT_PATH },
   {
-    name: 'moderation-report-listing-offline',
+    name: 'report-listing-offline',
     path: REPORT_PATH,
     network: 'offline',
   },

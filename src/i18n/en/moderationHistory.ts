@@ -3,7 +3,8 @@ export const moderationHistory = {
   empty: 'No decisions yet',
   emptyHint:
     'Everything that a moderator does is recorded here, with who and when.',
-  deletedModerator: 'A former moderator',
+  moderator: 'By {{name}}',
+  deletedModerator: 'By a former moderator',
   otherAction: 'Made a change',
   actions: {
     approveListing: 'Approved a listing',

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { useFormatter } from '../../i18n/useFormatter';
 import { ReasonFields, useReasonForm } from './ReasonFields';
 
 interface ReasonSheetProps {
@@ -20,6 +21,31 @@ interface ReasonSheetProps {
   children?: ReactNode;
 }
 
+function DiscardSheet({
+  onDiscard,
+  onCancel,
+}: {
+  onDiscard(): void;
+  onCancel(): void;
+}) {
+  const { t } = useFormatter();
+  return (
+    <Sheet title={t('common.discard.title')} onClose={onCancel}>
+      <AppText color="textSecondary">{t('common.discard.message')}</AppText>
+      <Button
+        label={t('common.discard.confirm')}
+        variant="danger"
+        onPress={onDiscard}
+      />
+      <Button
+        label={t('common.discard.cancel')}
+        variant="secondary"
+        onPress={onCancel}
+      />
+    </Sheet>
+  );
+}
+
 /** Asks for the reason of a rejection, decline, cancellation or report. */
 export function ReasonSheet({
   title,
@@ -30,13 +56,23 @@ export function ReasonSheet({
   onClose,
   children,
 }: ReasonSheetProps) {
-  const { control, handleSubmit } = useReasonForm();
+  const { control, handleSubmit, getValues } = useReasonForm();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const submission = useMutation({
     mutationFn: (reason: string) => onSubmit(reason),
     onSuccess: () => onClose(),
   });
+
+  function requestClose() {
+    if (getValues('details').trim() === '') {
+      onClose();
+    } else {
+      setIsConfirmingDiscard(true);
+    }
+  }
+
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={requestClose}>
       {!!message && (
         <AppText variant="small" color="textSecondary">
           {message}
@@ -51,6 +87,12 @@ export function ReasonSheet({
         isLoading={submission.isPending}
         onPress={handleSubmit(({ reason }) => submission.mutate(reason))}
       />
+      {isConfirmingDiscard && (
+        <DiscardSheet
+          onDiscard={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -54,7 +54,9 @@ function HistoryCard({ entry }: { entry: HistoryEntry }) {
         )}
         <AppText variant="caption" color="textCaption">
           {joinDetails(
-            entry.moderatorName ?? t('moderation.history.deletedModerator'),
+            entry.moderatorName
+              ? t('moderation.history.moderator', { name: entry.moderatorName })
+              : t('moderation.history.deletedModerator'),
             formatDateTime(entry.createdAt, now),
           )}
         </AppText>

@@ -1,19 +1,15 @@
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { FormScrollView } from '../../components/form/FormScrollView';
 import { Column } from '../../components/Layout';
-import { ErrorNotice, Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
+import { Notice } from '../../components/Notice';
 import { reportListingContract } from '../../domain/moderation/contracts';
 import { useCallableMutation } from '../../hooks/useCallable';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListing } from '../../hooks/useListing';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
-import { OfflineBanner } from '../common/OfflineBanner';
+import { FormScreen } from '../common/FormScreen';
 import { ReasonFields, useReasonForm } from '../common/ReasonFields';
 
 export function ReportListingScreen({
@@ -24,7 +20,6 @@ export function ReportListingScreen({
   const { t } = useFormatter();
   const { showToast } = useDialogs();
   const requireAccount = useRequireAccount();
-  const isOnline = useIsOnline();
   const listingQuery = useListing(listingId);
   const { control, handleSubmit, formState } = useReasonForm();
   const { allowExit } = useDiscardGuard(formState.isDirty);
@@ -45,40 +40,30 @@ export function ReportListingScreen({
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('moderation.report.title')}
-      background="card"
-      banner={<OfflineBanner reason={t('moderation.report.offline')} />}
-      footer={
-        <Column gap="sm">
-          <ErrorNotice error={report.error} />
-          <Button
-            label={t('moderation.report.submit')}
-            isLoading={report.isPending}
-            isDisabled={!isOnline}
-            onPress={submitReport}
-          />
-        </Column>
-      }
+      offlineReason={t('moderation.report.offline')}
+      submitLabel={t('moderation.report.submit')}
+      formState={formState}
+      mutation={report}
+      onSubmit={submitReport}
     >
-      <FormScrollView submitCount={formState.submitCount}>
-        <Column>
-          <AppText variant="small" color="textCaption">
-            {listingQuery.data?.title}
-          </AppText>
-          <AppText role="heading" variant="title">
-            {t('moderation.report.question')}
-          </AppText>
-        </Column>
-        <ReasonFields
-          control={control}
-          presets={t('moderation.report.presets', { returnObjects: true })}
-        />
-        <Notice
-          icon="lock-closed-outline"
-          message={t('moderation.report.privacy')}
-        />
-      </FormScrollView>
-    </Screen>
+      <Column>
+        <AppText variant="small" color="textCaption">
+          {listingQuery.data?.title}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {t('moderation.report.question')}
+        </AppText>
+      </Column>
+      <ReasonFields
+        control={control}
+        presets={t('moderation.report.presets', { returnObjects: true })}
+      />
+      <Notice
+        icon="lock-closed-outline"
+        message={t('moderation.report.privacy')}
+      />
+    </FormScreen>
   );
 }

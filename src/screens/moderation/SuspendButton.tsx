@@ -14,10 +14,16 @@ import { ReasonSheet } from '../common/ReasonSheet';
 interface SuspendButtonProps {
   userId: string;
   name: string;
+  label: string;
   variant: 'danger' | 'dangerLink';
 }
 
-export function SuspendButton({ userId, name, variant }: SuspendButtonProps) {
+export function SuspendButton({
+  userId,
+  name,
+  label,
+  variant,
+}: SuspendButtonProps) {
   const { t } = useFormatter();
   const { showToast } = useDialogs();
   const isOnline = useIsOnline();
@@ -29,7 +35,7 @@ export function SuspendButton({ userId, name, variant }: SuspendButtonProps) {
   return (
     <>
       <Button
-        label={t('moderation.suspension.action')}
+        label={label}
         variant={variant}
         isCompact
         fill

@@ -48,7 +48,7 @@ describe('a reported listing', () => {
     await app.press('Send report');
     await app.findByText('Check your connection and try again.');
 
-    await app.press('Send report');
+    await app.press('Try again');
 
     await app.findByText(/Thank you/);
     expect(await readRecords('reports')).toMatchObject([

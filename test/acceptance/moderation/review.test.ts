@@ -1,3 +1,4 @@
+import { within } from '@testing-library/react-native';
 import { getListingContent } from '../../../src/domain/listings/listing';
 import { HOUR_MS } from '../../../src/domain/time/dhakaTime';
 import { bn } from '../../../src/i18n/bn';
@@ -8,6 +9,7 @@ import {
 } from '../../fixtures/directory';
 import { readRecord, readRecords, writeRecord } from '../../fixtures/documents';
 import {
+  addReports,
   createModerator,
   createPendingListing,
 } from '../../fixtures/moderation';
@@ -58,6 +60,45 @@ it('shows the changes of the listing that has waited longest', async () => {
   for (const text of ['Phone changed', '01000-000006', '01000-000007']) {
     expect(await app.findByText(text)).toBeOnTheScreen();
   }
+});
+
+it('approves an edit from the dashboard', async () => {
+  await createPendingListing({
+    id: 'shop',
+    title,
+    approvedContent: getListingContent(buildListing()),
+  });
+  const app = await renderApp({ user: moderator, link: 'moderation' });
+
+  await app.press('Approve');
+
+  await app.findByText('No listings are waiting');
+  expect(await readRecord('listings/shop')).toMatchObject({
+    status: 'approved',
+  });
+});
+
+it("counts pending and reported listings on Profile's Moderation row", async () => {
+  await createPendingListing();
+  await createListing({ id: 'reported' });
+  await addReports('reported', 2);
+
+  const app = await renderApp({ user: moderator, link: 'profile' });
+
+  const row = await app.findByRole('button', { name: /Moderation/ });
+  expect(await within(row).findByText('2')).toBeOnTheScreen();
+});
+
+it('keeps a typed reason when the moderator declines to discard it', async () => {
+  await createPendingListing({ id: 'shop' });
+  const app = await renderApp({ user: moderator, link: REVIEW_LINK });
+  await app.press('Reject');
+  await app.fill('In your own words', 'Add the road name');
+
+  await app.press('Close');
+  await app.press('Keep editing');
+
+  expect(app.getByDisplayValue('Add the road name')).toBeOnTheScreen();
 });
 
 it('refuses an approval and shows the new version when the owner edited during the review', async () => {

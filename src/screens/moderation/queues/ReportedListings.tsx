@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { SkeletonCard } from '../../../components/SkeletonList';
@@ -22,8 +23,13 @@ function ReportedListingCard({
 }: ReportGroup<Report>) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
-  const { data: listing, isPending, isError } = useListing(listingId);
+  const { data: listing, isPending, isError, refetch } = useListing(listingId);
   const openReview = () => navigation.push('ListingReview', { listingId });
+
+  // A further report may have paused the listing.
+  useEffect(() => {
+    void refetch({ cancelRefetch: false });
+  }, [reports.length, refetch]);
 
   if (isPending) {
     return <SkeletonCard />;

@@ -78,6 +78,7 @@ function PersonReportCard({ report }: { report: PersonReport }) {
         <SuspendButton
           userId={report.reportedUserId}
           name={report.reportedName}
+          label={t('moderation.suspension.action')}
           variant="danger"
         />
       </Row>

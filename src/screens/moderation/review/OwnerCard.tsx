@@ -31,7 +31,12 @@ export function OwnerCard({
       )}
       {isActive && role === 'resident' && (
         <Row>
-          <SuspendButton userId={id} name={name} variant="dangerLink" />
+          <SuspendButton
+            userId={id}
+            name={name}
+            label={t('moderation.suspension.submit')}
+            variant="dangerLink"
+          />
         </Row>
       )}
     </Card>

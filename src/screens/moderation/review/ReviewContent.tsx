@@ -2,6 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FactGrid } from '../../../components/FactGrid';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { SectionHeader } from '../../../components/SectionHeader';
 import { TextSection } from '../../../components/TextSection';
 import type { Listing } from '../../../domain/listings/listing';
 import type { ListingReview } from '../../../domain/moderation/contracts';
@@ -14,7 +15,6 @@ import { ReportInsets } from '../ReportInsets';
 import { ChangeInsets } from './ChangeInsets';
 import { formatAmounts } from './listingChanges';
 import { OwnerCard } from './OwnerCard';
-import { SectionHeader } from '../../../components/SectionHeader';
 
 function FullListing({ listing }: { listing: Listing }) {
   const formatter = useFormatter();
@@ -24,7 +24,7 @@ function FullListing({ listing }: { listing: Listing }) {
     value: formatAmounts(listing, formatter),
   };
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <SectionHeader title={t('moderation.review.fullListing')} />
       <PhotoGrid photoIds={listing.photos} />
       <FactGrid facts={[priceFact]} />
