@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { AsyncContent } from '../../components/AsyncContent';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
 import type {
   ReferenceCollection,
   ReferenceRecord,
 } from '../../domain/reference/collections';
 import { useReferenceData } from '../../hooks/useDirectory';
 import { useRequestId } from '../../hooks/useRequestId';
-import { useFormatter } from '../../i18n/useFormatter';
+import { CachedRecord } from '../common/CachedRecord';
 import { ModeratorGate } from './ModeratorGate';
 
 /** The record that a `RecordForm` edits. */
@@ -36,7 +33,6 @@ export function RecordLoader<Name extends ReferenceCollection>({
   title,
   children,
 }: RecordLoaderProps<Name>) {
-  const { t } = useFormatter();
   const dataset = useReferenceData(collection);
   const newRecordId = useRequestId();
 
@@ -57,17 +53,9 @@ export function RecordLoader<Name extends ReferenceCollection>({
           record: recordId === undefined ? null : record,
         })
       ) : (
-        <Screen title={title}>
-          <AsyncContent state={dataset}>
-            {() => (
-              <EmptyState
-                icon="file-tray"
-                tone="neutral"
-                title={t('errors.common.notFound')}
-              />
-            )}
-          </AsyncContent>
-        </Screen>
+        <CachedRecord collection={collection} recordId={recordId} title={title}>
+          {() => null}
+        </CachedRecord>
       )}
     </ModeratorGate>
   );

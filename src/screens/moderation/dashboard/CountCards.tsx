@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
+import { AppText } from '../../../components/AppText';
 import type { Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile, type IconAppearance } from '../../../components/IconTile';
@@ -19,18 +19,14 @@ function CountCard({ icon, tone, label, count, onPress }: CountCardProps) {
     <Touchable onPress={onPress} style={styles.touchTarget}>
       <Card style={styles.card}>
         <IconTile icon={icon} tone={tone} size={32} />
-        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <AppText variant="title">
           {formatDigits(
             count < MAX_COUNTED_DOCUMENTS
               ? count
               : `${MAX_COUNTED_DOCUMENTS - 1}+`,
           )}
         </AppText>
-        <AppText
-          variant="caption"
-          color="textCaption"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
+        <AppText variant="caption" color="textCaption">
           {label}
         </AppText>
       </Card>
@@ -49,7 +45,7 @@ export function CountCards({
   const hasOnlyPersonReports =
     reportedListingIds.size === 0 && personReportCount > 0;
   return (
-    <Row align="stretch">
+    <Row wrap align="stretch">
       <CountCard
         icon="time"
         tone="amber"
@@ -80,6 +76,6 @@ export function CountCards({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flex: 1 },
+  touchTarget: { flexGrow: 1, minWidth: '30%' },
   card: { flexGrow: 1, gap: 0 },
 });
