@@ -15,7 +15,7 @@ const EDITOR_PATH = 'moderation/departures/edit?departureId=launch-padma-tara';
 
 const today = getDhakaDate(Date.now());
 
-/** The list depends on the time of day, so each scene sets the phone's clock. */
+/** The list depends on the time of day, so its scenes set the phone's clock. */
 function createClockSettings(dayOffset: number, time: ClockTime) {
   return {
     clockOffsetMs: toTimestamp(addDays(today, dayOffset), time) - Date.now(),
@@ -44,15 +44,15 @@ async function confirmDeletion({ press, t }: SceneContext) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'schedules-launch', path: LAUNCH_PATH, device: morning },
+  { name: 'launch', path: LAUNCH_PATH, device: morning },
   {
-    name: 'schedules-departed',
+    name: 'departed',
     path: LAUNCH_PATH,
     device: createClockSettings(1, '22:30'),
     act: ({ press, t }) => press(t('schedules.showDeparted', { count: 2 })),
   },
   {
-    name: 'schedules-route-stops',
+    name: 'route-stops',
     path: TRAIN_PATH,
     device: createClockSettings(1, '03:00'),
     async act(context) {
@@ -62,40 +62,38 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'schedules-stop-picker',
+    name: 'stop-picker',
     path: TRAIN_PATH,
     act: ({ press, t }) => press(t('schedules.stopPair.originStopId')),
   },
-  { name: 'schedules-all-departed', path: TRAIN_PATH, device: morning },
+  { name: 'all-departed', path: TRAIN_PATH, device: morning },
   {
-    name: 'schedules-not-running',
+    name: 'not-running',
     path: BUS_PATH,
     device: fridayMorning,
     act: context =>
       selectStop(context, 'destinationStopId', 'কুমিল্লা', 'Cumilla'),
   },
   {
-    name: 'schedules-no-route',
+    name: 'no-route',
     path: BUS_PATH,
-    async act(context) {
-      await selectStop(context, 'originStopId', 'কুমিল্লা', 'Cumilla');
-    },
+    act: context => selectStop(context, 'originStopId', 'কুমিল্লা', 'Cumilla'),
   },
   {
-    name: 'schedules-offline',
+    name: 'offline',
     path: LAUNCH_PATH,
     device: morning,
     network: 'offline',
   },
-  { name: 'schedules-loading', path: 'schedules', network: 'stalled' },
-  { name: 'schedules-error', path: 'schedules', network: 'unreachable' },
+  { name: 'loading', path: 'schedules', network: 'stalled' },
+  { name: 'error', path: 'schedules', network: 'unreachable' },
   {
-    name: 'schedules-editor-stops',
+    name: 'editor-stops',
     path: 'moderation/stops',
     login: 'moderator',
   },
   {
-    name: 'schedules-editor-stop-in-use',
+    name: 'editor-stop-in-use',
     path: 'moderation/stops/edit?stopId=launch-mohonpur',
     login: 'moderator',
     async act(context) {
@@ -104,32 +102,32 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'schedules-editor-departures',
+    name: 'editor-departures',
     path: 'moderation/departures',
     login: 'moderator',
     act: ({ press, t }) => press(t('schedules.modes.launch'), 'tab'),
   },
   {
-    name: 'schedules-editor-departure-errors',
+    name: 'editor-departure-errors',
     path: 'moderation/departures/edit?mode=bus',
     login: 'moderator',
     act: ({ press, t }) => press(t('common.save')),
   },
   {
-    name: 'schedules-editor-departure-stops',
+    name: 'editor-departure-stops',
     path: EDITOR_PATH,
     login: 'moderator',
     act: ({ press, t }) => press(t('schedules.form.addStop')),
   },
   {
-    name: 'schedules-editor-departure-booking',
+    name: 'editor-departure-booking',
     path: EDITOR_PATH,
     login: 'moderator',
     act: ({ scrollToEnd }) => scrollToEnd(),
   },
   {
     // The launch's sample bookings block the deletion.
-    name: 'schedules-editor-cancellation',
+    name: 'editor-cancellation',
     path: EDITOR_PATH,
     login: 'moderator',
     async act(context) {

@@ -6,7 +6,7 @@ export const schedules = {
     destinationStopId: 'To',
     swap: 'Swap the two stops',
   },
-  pickDate: 'Choose another date',
+  pickDate: 'Date',
   offline: 'Seat counts and booking need a connection.',
   afterMidnight: 'After midnight, {{date}}',
   showDeparted_one: 'Show {{count}} that has left',
@@ -95,6 +95,7 @@ export const schedules = {
     removeClass: 'Remove class {{position}}',
     addClass: 'Add a class',
     booking: 'Booking',
+    closedDatesHint: 'Call off one day’s trip',
     seatsTotal: 'Seats for Mohona',
     seatsTotalHint:
       'Per trip. Leave it empty to show the counter’s phone instead of Book.',

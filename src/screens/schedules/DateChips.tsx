@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
+import { Chip } from '../../components/Chip';
+import { Row } from '../../components/Layout';
 import { spacing } from '../../config/theme';
 import { getBookableDateRange, listDates } from '../../domain/bookings/period';
 import {
@@ -13,7 +12,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../platform/PlatformContext';
 
-const CHIP_COUNT = 4;
+const NEAR_DATE_COUNT = 3;
 
 interface DateChipsProps {
   value: IsoDate;
@@ -26,9 +25,8 @@ export function DateChips({ value, onChange }: DateChipsProps) {
   const { datePicker } = usePlatformAdapters();
   const now = useNow();
   const dateRange = getBookableDateRange(now);
-  const nearDates = listDates(dateRange.minDate, CHIP_COUNT);
-  // A later date goes first, where it is visible without scrolling.
-  const dates = nearDates.includes(value) ? nearDates : [value, ...nearDates];
+  const nearDates = listDates(dateRange.minDate, NEAR_DATE_COUNT);
+  const isLaterDate = !nearDates.includes(value);
 
   function formatChipLabel(date: IsoDate): string {
     const isAfterTomorrow = nearDates.indexOf(date) > 1;
@@ -45,23 +43,22 @@ export function DateChips({ value, onChange }: DateChipsProps) {
   }
 
   return (
-    <Row gap="xs" style={styles.row}>
-      <Column fill>
-        <ChipRow>
-          {dates.map(date => (
-            <Chip
-              key={date}
-              label={formatChipLabel(date)}
-              isSelected={date === value}
-              onPress={() => onChange(date)}
-            />
-          ))}
-        </ChipRow>
-      </Column>
-      <IconButton
+    <Row wrap gap="xs" style={styles.row}>
+      {nearDates.map(date => (
+        <Chip
+          key={date}
+          label={formatChipLabel(date)}
+          isSelected={date === value}
+          onPress={() => onChange(date)}
+        />
+      ))}
+      <Chip
+        type="action"
         icon="calendar-outline"
-        label={t('schedules.pickDate')}
-        appearance="amber"
+        label={
+          isLaterDate ? formatRelativeDate(value, now) : t('schedules.pickDate')
+        }
+        isSelected={isLaterDate}
         onPress={pickDate}
       />
     </Row>
@@ -69,5 +66,5 @@ export function DateChips({ value, onChange }: DateChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginLeft: -spacing.lg, marginVertical: -spacing.xs },
+  row: { rowGap: 0, marginVertical: -spacing.xs },
 });

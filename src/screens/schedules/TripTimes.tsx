@@ -25,43 +25,49 @@ export function TripTimes({ trip }: { trip: Trip }) {
     getDhakaDate(arrivesAt),
   );
   return (
-    <Row align="flex-start">
-      <Column fill>
-        <AppText variant="heading">
-          {formatTime(getDhakaTime(departsAt))}
-        </AppText>
-        <AppText variant="caption" color="textCaption">
-          {formatStopName(trip.originStopId)}
-        </AppText>
-      </Column>
-      <Column fill style={styles.duration}>
-        <AppText variant="caption" color="textCaption" align="center">
-          {formatDuration(arrivesAt - departsAt)}
-        </AppText>
-        <Row gap="xs">
-          <View style={styles.line} />
-          <Icon name={icon} size={16} color={tones[tone].foreground} />
+    <Column>
+      <Row>
+        <Row fill>
+          <AppText variant="heading" style={styles.time}>
+            {formatTime(getDhakaTime(departsAt))}
+          </AppText>
           <View style={styles.line} />
         </Row>
-      </Column>
-      <Column fill>
-        <AppText variant="heading" align="right">
-          {formatTime(getDhakaTime(arrivesAt))}
-        </AppText>
-        <AppText variant="caption" color="textCaption" align="right">
-          {formatStopName(trip.destinationStopId)}
-        </AppText>
-        {dayOffset > 0 && (
-          <AppText variant="captionStrong" color="link" align="right">
-            {formatDayOffset(dayOffset, formatter)}
+        <Icon name={icon} size={16} color={tones[tone].foreground} />
+        <Row fill>
+          <View style={styles.line} />
+          <AppText variant="heading" align="right" style={styles.time}>
+            {formatTime(getDhakaTime(arrivesAt))}
           </AppText>
-        )}
-      </Column>
-    </Row>
+        </Row>
+      </Row>
+      <Row align="flex-start">
+        <Column fill>
+          <AppText variant="caption" color="textCaption">
+            {formatStopName(trip.originStopId)}
+          </AppText>
+        </Column>
+        <Column fill>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {formatDuration(arrivesAt - departsAt)}
+          </AppText>
+        </Column>
+        <Column fill>
+          <AppText variant="caption" color="textCaption" align="right">
+            {formatStopName(trip.destinationStopId)}
+          </AppText>
+          {dayOffset > 0 && (
+            <AppText variant="captionStrong" color="link" align="right">
+              {formatDayOffset(dayOffset, formatter)}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  duration: { paddingTop: 6 },
+  time: { flexShrink: 1 },
   line: { flex: 1, height: 1, backgroundColor: colors.inputBorder },
 });

@@ -135,6 +135,16 @@ describe('an edit that invalidates a booking', () => {
     expect(await readRecords('departures')).toMatchObject([{ seatsTotal: 10 }]);
   });
 
+  it('closes the editor without the discard prompt after saving', async () => {
+    await removeQuota();
+    await app.press('Fewer seats are available', 'radio');
+
+    await app.press('Cancel bookings and save');
+
+    expect(await app.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(app.queryByText('Discard your changes?')).toBeNull();
+  });
+
   it('lists a booking that arrived meanwhile before cancelling it', async () => {
     await removeQuota();
     const lateBookingId = await requestSeat('Kamal Uddin');

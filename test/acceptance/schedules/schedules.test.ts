@@ -137,7 +137,7 @@ it('lists the trips of a date from the calendar', async () => {
     device: { pickedDates: [pickedDate] },
   });
 
-  await app.press('Choose another date');
+  await app.press('Date');
 
   expect(await app.findByText('MV Test')).toBeOnTheScreen();
 });

@@ -12,26 +12,26 @@ import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { ReasonSheet } from '../../common/ReasonSheet';
 
-export interface DepartureEdit {
+export interface BlockedEdit extends DepartureEditResult {
   operation: 'save' | 'delete';
   sendEdit(cancellation: Cancellation): Promise<DepartureEditResult>;
 }
 
 interface CancellationSheetProps {
-  edit: DepartureEdit;
-  initialBookings: DepartureEditResult['affectedBookings'];
-  onFinish(isApplied: boolean): void;
+  edit: BlockedEdit;
+  onApplied(): void;
+  onClose(): void;
 }
 
 /** Lists the bookings that an edit invalidates, and repeats the edit with a reason for cancelling them. */
 export function CancellationSheet({
   edit,
-  initialBookings,
-  onFinish,
+  onApplied,
+  onClose,
 }: CancellationSheetProps) {
   const { t, formatDateTime } = useFormatter();
   const now = useNow();
-  const [bookings, setBookings] = useState(initialBookings);
+  const [bookings, setBookings] = useState(edit.affectedBookings);
 
   async function submitReason(reason: string) {
     const bookingIds = bookings.map(({ id }) => id);
@@ -43,7 +43,7 @@ export function CancellationSheet({
         'bookingIds omits a booking that the edit invalidates',
       );
     }
-    onFinish(true);
+    onApplied();
   }
 
   return (
@@ -53,7 +53,7 @@ export function CancellationSheet({
       presets={t('schedules.cancellation.presets', { returnObjects: true })}
       submitLabel={t(`schedules.cancellation.${edit.operation}`)}
       onSubmit={submitReason}
-      onClose={() => onFinish(false)}
+      onClose={onClose}
     >
       <Card>
         {[...bookings]

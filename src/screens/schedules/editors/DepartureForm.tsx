@@ -37,8 +37,8 @@ export function DepartureForm({
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { clients } = useRuntime();
-  const { applyEdit, cancellationSheet } = useDepartureEdit();
   const form = useSchemaForm(departureFormSchema, defaultValues);
+  const { applyEdit, cancellationSheet } = useDepartureEdit(form);
   const { control } = form;
 
   return (
@@ -132,7 +132,7 @@ export function DepartureForm({
           icon="mdi:calendar-remove"
           tone="red"
           title={t('bookings.closedDates.title')}
-          subtitle={t('bookings.closedDates.hint')}
+          subtitle={t('schedules.form.closedDatesHint')}
           onPress={() =>
             navigation.navigate('ClosedDates', { departureId: target.id })
           }

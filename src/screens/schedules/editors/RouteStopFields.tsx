@@ -76,7 +76,7 @@ export function RouteStopFields({ control, mode }: RouteStopFieldsProps) {
                   control={control}
                   name={`stops.${index}.time`}
                   label={t('schedules.form.time', { position })}
-                  hint={getTimeHint(index)}
+                  hint={times[index] && getTimeHint(index)}
                 />
               </Column>
               <Column gap="sm">

@@ -1,29 +1,44 @@
-import { useState } from 'react';
-import type { DepartureEditResult } from '../../../domain/schedules/contracts';
-import { CancellationSheet, type DepartureEdit } from './CancellationSheet';
+import { useEffect, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { CancellationSheet, type BlockedEdit } from './CancellationSheet';
 
-interface BlockedEdit extends DepartureEdit, DepartureEditResult {
-  resolve(isApplied: boolean): void;
-}
-
-/** Applies a save or deletion, and first asks for a reason when it would cancel bookings. */
-export function useDepartureEdit() {
+/** Applies a save or deletion. One that would cancel bookings continues in `cancellationSheet`. */
+export function useDepartureEdit<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+) {
+  const { t } = useFormatter();
+  const navigation = useAppNavigation();
+  const { showToast } = useDialogs();
   const [blockedEdit, setBlockedEdit] = useState<BlockedEdit | null>(null);
+  const [isFinished, setIsFinished] = useState(false);
+  const { isDirty } = form.formState;
 
-  /** Resolves false when the moderator keeps the bookings. */
+  // Leaving before the form's reset has rendered would raise the discard guard.
+  useEffect(() => {
+    if (isFinished && !isDirty) {
+      navigation.goBack();
+    }
+  }, [isFinished, isDirty, navigation]);
+
+  function finishEdit({ operation }: BlockedEdit) {
+    showToast(t(operation === 'save' ? 'common.saved' : 'common.deleted'));
+    form.reset(form.getValues());
+    setIsFinished(true);
+  }
+
+  /** Resolves false when bookings block the edit. */
   async function applyEdit(
-    operation: DepartureEdit['operation'],
-    sendEdit: DepartureEdit['sendEdit'],
+    operation: BlockedEdit['operation'],
+    sendEdit: BlockedEdit['sendEdit'],
   ): Promise<boolean> {
     const { affectedBookings } = await sendEdit(undefined);
-    if (affectedBookings.length === 0) {
-      return true;
+    if (affectedBookings.length > 0) {
+      setBlockedEdit({ operation, sendEdit, affectedBookings });
     }
-    const isApplied = await new Promise<boolean>(resolve =>
-      setBlockedEdit({ operation, sendEdit, affectedBookings, resolve }),
-    );
-    setBlockedEdit(null);
-    return isApplied;
+    return affectedBookings.length === 0;
   }
 
   return {
@@ -31,8 +46,8 @@ export function useDepartureEdit() {
     cancellationSheet: blockedEdit && (
       <CancellationSheet
         edit={blockedEdit}
-        initialBookings={blockedEdit.affectedBookings}
-        onFinish={blockedEdit.resolve}
+        onApplied={() => finishEdit(blockedEdit)}
+        onClose={() => setBlockedEdit(null)}
       />
     ),
   };
