@@ -1,3 +1,5 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -51,6 +53,22 @@ function StatusExplanation({ listing }: { listing: StoredListing }) {
   );
 }
 
+function CardButton({
+  listingTitle,
+  ...props
+}: ComponentProps<typeof Button> & { listingTitle: string }) {
+  return (
+    <View style={styles.button}>
+      <Button
+        {...props}
+        accessibilityLabel={`${props.label}: ${listingTitle}`}
+        variant="secondary"
+        isCompact
+      />
+    </View>
+  );
+}
+
 interface OwnedListingCardProps {
   listing: StoredListing;
   getButtonProps: GetActionButtonProps;
@@ -70,10 +88,6 @@ export function OwnedListingCard({
   const statusActionName = getStatusActionName(listing);
   const title = values.title || t('posting.mine.untitled');
   const params = { listingId: listing.id };
-  const getLabels = (label: string) => ({
-    label,
-    accessibilityLabel: `${label}: ${title}`,
-  });
 
   return (
     <Card>
@@ -105,25 +119,22 @@ export function OwnedListingCard({
       <ModeratorReason listing={listing} />
       <Row align="flex-start">
         <Row fill wrap>
-          <Button
-            {...getLabels(t('common.edit'))}
-            variant="secondary"
-            isCompact
+          <CardButton
+            label={t('common.edit')}
+            listingTitle={title}
             onPress={() => navigation.navigate('ListingEditor', params)}
           />
           {statusActionName && (
-            <Button
-              {...getLabels(t(`posting.mine.${statusActionName}`))}
+            <CardButton
+              label={t(`posting.mine.${statusActionName}`)}
+              listingTitle={title}
               {...getButtonProps(actions[statusActionName])}
-              variant="secondary"
-              isCompact
             />
           )}
           {listing.status === 'approved' && isBookableKind(values.kind) && (
-            <Button
-              {...getLabels(t('posting.mine.closedDates'))}
-              variant="secondary"
-              isCompact
+            <CardButton
+              label={t('posting.mine.closedDates')}
+              listingTitle={title}
               onPress={() => navigation.navigate('ClosedDates', params)}
             />
           )}
@@ -138,3 +149,7 @@ export function OwnedListingCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, maxWidth: '100%' },
+});
