@@ -113,6 +113,14 @@ describe('submitListing', () => {
     ).rejects.toMatchObject({ code: 'common.alreadySubmitted' });
   });
 
+  it('rejects a retry in another category', async () => {
+    await submitContent(null);
+
+    await expect(
+      submitContent(null, { categoryId: 'grocery' }),
+    ).rejects.toMatchObject({ code: 'common.alreadySubmitted' });
+  });
+
   it('rejects the 21st submission of a day', async () => {
     for (let index = 0; index < 20; index++) {
       await submitContent(null, { title: `Version ${index}` });
