@@ -164,7 +164,7 @@ export const posting: typeof english = {
     pause: 'বন্ধ রাখুন',
     resume: 'চালু করুন',
     withdraw: 'ফেরত নিন',
-    closedDates: 'বন্ধের দিন',
+    closedDates: 'ছুটির দিন',
     paused: 'পোস্টটি বন্ধ রাখা হয়েছে',
     resumed: 'পোস্টটি আবার চালু হয়েছে',
   },
