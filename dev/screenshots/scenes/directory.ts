@@ -7,8 +7,7 @@ export const scenes: Scene[] = [
   {
     name: 'home-area-picker',
     path: '',
-    act: ({ press, t, formatArea }) =>
-      press(t('home.changeArea', { area: formatArea('chandpur-sadar') })),
+    act: ({ press, formatArea }) => press(formatArea('chandpur-sadar')),
   },
   { name: 'services', path: 'services' },
   { name: 'bookmarks-empty', path: 'bookmarks' },

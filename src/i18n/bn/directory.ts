@@ -12,7 +12,6 @@ export const home: typeof english.home = {
   searchPlaceholder: 'ডাক্তার, লঞ্চ, মিস্ত্রি খুঁজুন',
   otherLanguageShort: 'EN',
   switchLanguage: 'Switch to English',
-  changeArea: 'আপনার এলাকা: {{area}}। বদলান',
   allServices: 'সব সেবা',
   post: 'পোস্ট দিন',
   postHint: 'দোকান, সেবা, বাসা বা চাকরি। কোনো খরচ নেই।',

@@ -10,7 +10,6 @@ export const home = {
   searchPlaceholder: 'Find a doctor, launch or plumber',
   otherLanguageShort: 'বাং',
   switchLanguage: 'বাংলায় দেখুন',
-  changeArea: 'Your area: {{area}}. Change',
   allServices: 'All services',
   post: 'Post a listing',
   postHint: 'Shop, service, house or job. It is free.',

@@ -26,7 +26,7 @@ function AreaButton() {
   return (
     <>
       <Touchable
-        aria-label={t('home.changeArea', { area })}
+        accessibilityHint={t('common.location.chooseArea')}
         onPress={() => setIsSheetOpen(true)}
       >
         <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>

@@ -1,0 +1,31 @@
+/** Runs every test layer, in two concurrent groups that each have their own emulators. */
+import { portOffset } from '../dev/emulators/environment';
+import { runCommand } from '../dev/processes/lifecycle';
+import { runProcess } from '../dev/processes/runProcess';
+
+/** Keeps the groups' ports apart from each other and from those of `npm run dev`. */
+const PORT_OFFSET_STEP = 10;
+
+/** Jest project names. `production` checks the queries of its own group, so both end with it. */
+const PROJECT_GROUPS = [
+  ['domain', 'functions', 'acceptance', 'production'],
+  [
+    'native-projects',
+    'native-android',
+    'native-ios',
+    'rules',
+    'preview',
+    'production',
+  ],
+];
+
+runCommand(async () => {
+  const exitCodes = await Promise.all(
+    PROJECT_GROUPS.map((projects, index) =>
+      runProcess('tsx', ['test/run.ts', '--selectProjects', ...projects], {
+        MOHONA_PORT_OFFSET: String(portOffset + (index + 1) * PORT_OFFSET_STEP),
+      }),
+    ),
+  );
+  return Math.max(...exitCodes);
+});
