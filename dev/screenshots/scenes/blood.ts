@@ -58,8 +58,8 @@ export const scenes: Scene[] = [
   { name: 'request-guest', path: 'blood/requests/resident-open' },
   {
     name: 'request-own',
-    path: 'blood/requests/resident-open',
-    login: 'resident',
+    path: 'blood/requests/answered-by-donor',
+    login: 'owner',
   },
   {
     name: 'request-unanswered',
