@@ -1,10 +1,15 @@
-import { REFERENCE_COLLECTIONS } from '../../src/domain/reference/collections';
 import { describeAccess, EVERYONE } from '../support/rules';
 
-for (const collection of REFERENCE_COLLECTIONS) {
-  describeAccess({ path: `${collection}/record`, allowed: { read: EVERYONE } });
-}
-
+describeAccess({ path: 'categories/record', allowed: { read: EVERYONE } });
+describeAccess({
+  path: 'emergencyContacts/record',
+  allowed: { read: EVERYONE },
+});
+describeAccess({ path: 'events/record', allowed: { read: EVERYONE } });
+describeAccess({ path: 'places/record', allowed: { read: EVERYONE } });
+describeAccess({ path: 'guides/record', allowed: { read: EVERYONE } });
+describeAccess({ path: 'stops/record', allowed: { read: EVERYONE } });
+describeAccess({ path: 'departures/record', allowed: { read: EVERYONE } });
 describeAccess({ path: 'published/manifest', allowed: { read: EVERYONE } });
 describeAccess({ path: 'listingIndex/0', allowed: { read: EVERYONE } });
 describeAccess({ path: 'rateLimits/counter', allowed: {} });
