@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
@@ -19,6 +19,8 @@ interface CardListProps<Item> {
   onRefresh?(): unknown;
   onEndReached?(): void;
   isLoadingMore?: boolean;
+  /** A new value scrolls to the top. Unlike a new `key`, it keeps the rows mounted. */
+  scrollResetKey?: string;
 }
 
 /** FlashList otherwise keeps the top row in view when rows are re-sorted or inserted above it. */
@@ -35,11 +37,21 @@ export function CardList<Item>({
   onRefresh,
   onEndReached,
   isLoadingMore,
+  scrollResetKey,
 }: CardListProps<Item>) {
   const { t } = useFormatter();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}

@@ -19,12 +19,12 @@ export interface ListingFilter {
 export const PRICE_ORDERS = ['ascending', 'descending'] as const;
 export type PriceOrder = (typeof PRICE_ORDERS)[number];
 
-type Predicate = (summary: ListingSummary) => boolean;
+export type ListingPredicate = (summary: ListingSummary) => boolean;
 
 function createOpeningPredicate(
   opening: 'now' | 'today',
   now: number,
-): Predicate {
+): ListingPredicate {
   const start = getMinuteOfWeek(now);
   const end =
     opening === 'now'
@@ -33,7 +33,10 @@ function createOpeningPredicate(
   return summary => isOpenDuring(summary.openIntervals, start, end);
 }
 
-function createPredicates(filter: ListingFilter, now: number): Predicate[] {
+function createPredicates(
+  filter: ListingFilter,
+  now: number,
+): ListingPredicate[] {
   const {
     categoryIds,
     areaId,
@@ -44,7 +47,7 @@ function createPredicates(filter: ListingFilter, now: number): Predicate[] {
     minBedroomCount,
     jobType,
   } = filter;
-  const predicates: Predicate[] = [];
+  const predicates: ListingPredicate[] = [];
   if (categoryIds) {
     predicates.push(summary => categoryIds.has(summary.categoryId));
   }
@@ -76,6 +79,14 @@ function createPredicates(filter: ListingFilter, now: number): Predicate[] {
     predicates.push(({ attrs }) => attrs.jobType === jobType);
   }
   return predicates;
+}
+
+export function createListingPredicate(
+  filter: ListingFilter,
+  now: number,
+): ListingPredicate {
+  const predicates = createPredicates(filter, now);
+  return summary => predicates.every(predicate => predicate(summary));
 }
 
 export function filterListings(

@@ -1,4 +1,5 @@
 import { createSearchKeys, SEARCH_KEY_VERSION } from '../search/searchKeys';
+import { packRow, unpackRows } from './packedRow';
 import type { ListingSummary } from './summary';
 
 export const DEFAULT_SHARD_COUNT = 64;
@@ -17,7 +18,7 @@ export function getShardId(listingId: string, shardCount: number): string {
 }
 
 export function packSummaries(summaries: ListingSummary[]): string {
-  return JSON.stringify(summaries);
+  return JSON.stringify(summaries.map(packRow));
 }
 
 /**
@@ -28,7 +29,7 @@ export function unpackSummaries(
   packedSummaries: string,
   searchKeyVersion: number,
 ): ListingSummary[] {
-  const summaries: ListingSummary[] = JSON.parse(packedSummaries);
+  const summaries = unpackRows(JSON.parse(packedSummaries));
   if (!summaries.every(summary => typeof summary.title === 'string')) {
     throw new TypeError('packedSummaries contains a row without a title');
   }
@@ -37,6 +38,6 @@ export function unpackSummaries(
   }
   return summaries.map(summary => ({
     ...summary,
-    searchKeys: createSearchKeys(summary.title, ''),
+    searchKeys: createSearchKeys(summary.title),
   }));
 }

@@ -52,6 +52,13 @@ function getSummaryAttributes({ kind, attrs }: Listing): SummaryAttributes {
 }
 
 export function createListingSummary(listing: Listing): ListingSummary {
+  const attrs = getSummaryAttributes(listing);
+  const searchableText = [
+    attrs.speciality,
+    attrs.designation,
+    listing.description,
+    listing.address,
+  ].join(' ');
   return {
     id: listing.id,
     categoryId: listing.categoryId,
@@ -65,7 +72,7 @@ export function createListingSummary(listing: Listing): ListingSummary {
     priceUnit: listing.priceUnit,
     coverPhotoId: listing.photos[0] ?? null,
     openIntervals: toWeekIntervals(listing.hours),
-    attrs: getSummaryAttributes(listing),
-    searchKeys: createSearchKeys(listing.title, listing.description),
+    attrs,
+    searchKeys: createSearchKeys(listing.title, searchableText),
   };
 }

@@ -1,15 +1,13 @@
-import { normalizeSearchText } from './searchKeys';
+import { createNameIndex } from './nameIndex';
+import { parseQuery } from './query';
 
-/** Returns the `items` with a name that matches `query`. A blank query returns all. */
+/** Returns the `items` with a name that matches `query`, best first. A blank query returns all. */
 export function matchNames<Item>(
   items: readonly Item[],
   query: string,
   getNames: (item: Item) => readonly string[],
 ): Item[] {
-  const normalizedQuery = normalizeSearchText(query).trim();
-  return items.filter(item =>
-    getNames(item).some(name =>
-      normalizeSearchText(name).includes(normalizedQuery),
-    ),
-  );
+  return query.trim() === ''
+    ? [...items]
+    : createNameIndex(items, getNames).findItems(parseQuery(query));
 }

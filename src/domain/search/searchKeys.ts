@@ -1,23 +1,40 @@
-import { toAsciiDigits } from '../text/digits';
+import { toPhoneticKey } from './phoneticKey';
+import { removeStopWords } from './stopWords';
+import { tokenizeText } from './tokenize';
 
 /** Increment whenever `createSearchKeys` returns another result for the same text. */
 export const SEARCH_KEY_VERSION = 1;
 
+/** Each field is an output of `joinWords`. */
 export interface SearchKeys {
+  /** The words of the title as they are spelled. */
+  spelling: string;
+  /** The phonetic keys of the title, in order. */
   title: string;
+  /** The distinct phonetic keys of the description that `title` lacks. */
   description: string;
 }
 
-export function normalizeSearchText(text: string): string {
-  return toAsciiDigits(text.normalize('NFC').toLowerCase());
+/** Puts a space on both sides of every word, so that `indexOf` can find word boundaries. */
+export function joinWords(words: string[]): string {
+  return ['', ...words, ''].join(' ');
 }
 
-export function createSearchKeys(
-  title: string,
-  description: string,
-): SearchKeys {
+function toPhoneticKeys(words: string[]): string[] {
+  return removeStopWords(words).map(toPhoneticKey).filter(Boolean);
+}
+
+export function createSearchKeys(title: string, description = ''): SearchKeys {
+  const titleWords = tokenizeText(title);
+  const titleKeys = toPhoneticKeys(titleWords);
+  const descriptionKeys = description
+    ? [...new Set(toPhoneticKeys(tokenizeText(description)))]
+    : [];
   return {
-    title: normalizeSearchText(title),
-    description: normalizeSearchText(description),
+    spelling: joinWords(titleWords),
+    title: joinWords(titleKeys),
+    description: joinWords(
+      descriptionKeys.filter(key => !titleKeys.includes(key)),
+    ),
   };
 }

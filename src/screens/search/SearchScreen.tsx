@@ -1,32 +1,57 @@
 import { useState } from 'react';
-import { AsyncContent } from '../../components/AsyncContent';
-import { CardList } from '../../components/CardList';
+import { useDebounce } from 'use-debounce';
 import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
-import { matchNames } from '../../domain/search/matchNames';
 import { useListingIndex } from '../../hooks/useDirectory';
-import { ListingRow } from '../common/ListingRow';
+import { useOrdering } from '../../hooks/useLocation';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { ScreenProps } from '../../navigation/types';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { SearchFilters } from './SearchFilters';
+import { SearchResults } from './SearchResults';
+import { SearchSuggestions } from './SearchSuggestions';
+import { useRecentSearches } from './useRecentSearches';
+import { NO_FILTER } from './useSearchResults';
 
-export function SearchScreen() {
-  const listingIndex = useListingIndex();
-  const [query, setQuery] = useState('');
+const DEBOUNCE_DELAY_MS = 200;
+
+export function SearchScreen({ route }: ScreenProps<'Search'>) {
+  const { t } = useFormatter();
+  const { cachedAt } = useListingIndex();
+  const { saveSearch } = useRecentSearches();
+  // Called here, so that the location prompt cannot interrupt typing.
+  const ordering = useOrdering();
+  const [inputText, setInputText] = useState('');
+  const [queryText] = useDebounce(inputText.trim(), DEBOUNCE_DELAY_MS);
+  const [filter, setFilter] = useState({
+    ...NO_FILTER,
+    categoryId: route.params?.categoryId ?? null,
+  });
+
   return (
     <Screen
       headerContent={
-        <SearchInput value={query} onChange={setQuery} autoFocus />
+        <SearchInput
+          value={inputText}
+          onChange={setInputText}
+          onSubmit={() => saveSearch(inputText)}
+          placeholder={t('home.searchPlaceholder')}
+          autoFocus
+        />
       }
-      banner={<OfflineBanner cachedAt={listingIndex.cachedAt} />}
+      toolbar={<SearchFilters filter={filter} onChange={setFilter} />}
+      banner={<OfflineBanner cachedAt={cachedAt} />}
     >
-      <AsyncContent state={listingIndex}>
-        {summaries => (
-          <CardList
-            items={matchNames(summaries, query, summary => [summary.title])}
-            getKey={summary => summary.id}
-            renderItem={summary => <ListingRow summary={summary} isCompact />}
-          />
-        )}
-      </AsyncContent>
+      {queryText === '' ? (
+        <SearchSuggestions onSelect={setInputText} />
+      ) : (
+        <SearchResults
+          text={queryText}
+          filter={filter}
+          ordering={ordering}
+          onFilterChange={setFilter}
+        />
+      )}
     </Screen>
   );
 }

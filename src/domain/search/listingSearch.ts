@@ -1,0 +1,85 @@
+import type { Category } from '../categories/category';
+import { sortByLocation, type Ordering } from '../geo/ranking';
+import type { ListingPredicate } from '../listingIndex/filters';
+import type { ListingSummary } from '../listingIndex/summary';
+import { createFacetIndex, type FacetMatch } from './facets';
+import { appendValue } from './multimap';
+import type { Query } from './query';
+import {
+  findCompleteMatches,
+  findPartialMatches,
+  groupByRelevance,
+} from './relevance';
+import { addMatches, createTextIndex, type WordScores } from './textIndex';
+
+const MAX_PARTIAL_MATCH_COUNT = 20;
+
+export interface ListingResults {
+  summaries: ListingSummary[];
+  /** No listing matches every word, so `summaries` holds the closest ones. */
+  isPartial: boolean;
+  /** The number of complete matches that the filter removed. */
+  excludedCount: number;
+}
+
+export function createListingSearch(
+  summaries: readonly ListingSummary[],
+  categories: readonly Category[],
+) {
+  const records = summaries.map(summary => summary.searchKeys);
+  const textIndex = createTextIndex(records);
+  const facetIndex = createFacetIndex(categories);
+  const indexesByField = {
+    categoryId: new Map<string, number[]>(),
+    area: new Map<string, number[]>(),
+  };
+  summaries.forEach((summary, index) => {
+    appendValue(indexesByField.categoryId, summary.categoryId, index);
+    appendValue(indexesByField.area, summary.area, index);
+  });
+
+  function scoreWords(query: Query, facets: FacetMatch[]): WordScores[] {
+    const wordScores = textIndex.scoreWords(query);
+    facets.forEach(({ field, ids, wordIndex, score }) =>
+      addMatches(
+        wordScores[wordIndex]!,
+        ids.map(id => ({
+          score,
+          recordIndexes: indexesByField[field].get(id) ?? [],
+        })),
+      ),
+    );
+    return wordScores;
+  }
+
+  /** Sorts by relevance, and equally relevant listings by `ordering`. */
+  return function searchListings(
+    query: Query,
+    ordering: Ordering,
+    isIncluded: ListingPredicate = () => true,
+  ): ListingResults {
+    const facets = facetIndex.findFacets(query);
+    const wordScores = scoreWords(query, facets);
+    const completeMatches = findCompleteMatches(wordScores);
+    // Half of a category's name is no near miss: গাড়ি ভাড়া must not offer বাড়ি ভাড়া.
+    const isPartial =
+      completeMatches.size === 0 && facets.length < query.words.length;
+    const relevances = isPartial
+      ? findPartialMatches(wordScores, summaries.length)
+      : completeMatches;
+    const matches = groupByRelevance(relevances, records, query).flatMap(
+      indexes =>
+        sortByLocation(
+          indexes.map(index => summaries[index]!).filter(isIncluded),
+          ordering,
+        ),
+    );
+    return {
+      summaries: isPartial
+        ? matches.slice(0, MAX_PARTIAL_MATCH_COUNT)
+        : matches,
+      isPartial,
+      excludedCount: isPartial ? 0 : relevances.size - matches.length,
+    };
+  };
+}

@@ -1,0 +1,87 @@
+import { transliterateAcronym } from './acronyms';
+import { findSynonymKeys } from './glossary';
+import { getStems } from './inflections';
+import {
+  isNumeric,
+  pronounceOptionalConsonants,
+  toPhoneticKey,
+} from './phoneticKey';
+import { SCORES } from './scores';
+import { joinWords } from './searchKeys';
+import { removeStopWords } from './stopWords';
+import { tokenizeText } from './tokenize';
+import { createWordMatcher, type WordMatcher } from './wordMatcher';
+
+/** One reading of one query word, or of two adjacent words. */
+export interface QueryTerm {
+  key: string;
+  wordIndexes: number[];
+  penalty: number;
+  /** For the words of a title. */
+  matcher: WordMatcher;
+  /** For descriptions and word pairs, where a fuzzy match is mostly noise. */
+  strictMatcher: WordMatcher;
+}
+
+export interface Query {
+  /** Comparable with `SearchKeys.spelling`. */
+  spelling: string;
+  words: string[];
+  terms: QueryTerm[];
+}
+
+/** Only a single word as it was typed gets a fuzzy matcher. */
+function createTerms(
+  typedKey: string,
+  variantKeys: string[],
+  wordIndexes: number[],
+): QueryTerm[] {
+  return [...new Set([typedKey, ...variantKeys])].filter(Boolean).map(key => {
+    const isTyped = key === typedKey;
+    const strictMatcher = createWordMatcher(key, 'strict');
+    return {
+      key,
+      wordIndexes,
+      penalty: isTyped ? 0 : SCORES.variantPenalty,
+      matcher:
+        isTyped && wordIndexes.length === 1
+          ? createWordMatcher(key, 'fuzzy')
+          : strictMatcher,
+      strictMatcher,
+    };
+  });
+}
+
+function getVariantKeys(word: string, key: string): string[] {
+  const stemKeys = getStems(word).map(toPhoneticKey);
+  const acronym = transliterateAcronym(word);
+  return [
+    pronounceOptionalConsonants(key),
+    ...stemKeys,
+    ...[key, ...stemKeys].flatMap(findSynonymKeys),
+    ...(acronym ? [toPhoneticKey(acronym)] : []),
+  ];
+}
+
+/** Expands `text` into every reading that an index looks up. */
+export function parseQuery(text: string): Query {
+  const allWords = tokenizeText(text);
+  const words = removeStopWords(allWords);
+  const keys = words.map(toPhoneticKey);
+  const wordTerms = keys.flatMap((key, index) =>
+    createTerms(key, getVariantKeys(words[index]!, key), [index]),
+  );
+  const pairTerms = keys.flatMap((key, index) => {
+    const nextKey = keys[index + 1];
+    if (!nextKey || isNumeric(key) || isNumeric(nextKey)) {
+      return [];
+    }
+    const pairKey = key + nextKey;
+    return createTerms(pairKey, findSynonymKeys(pairKey), [index, index + 1]);
+  });
+  return {
+    spelling: joinWords(allWords),
+    words,
+    terms: [...wordTerms, ...pairTerms],
+  };
+}
