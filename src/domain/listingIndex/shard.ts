@@ -2,7 +2,8 @@ import { createSearchKeys, SEARCH_KEY_VERSION } from '../search/searchKeys';
 import { packRow, unpackRows } from './packedRow';
 import type { ListingSummary } from './summary';
 
-export const DEFAULT_SHARD_COUNT = 64;
+/** Fewer shards compress better on a first sync, and more make each change a smaller download. */
+export const DEFAULT_SHARD_COUNT = 32;
 
 const HASH_MULTIPLIER = 131;
 const HASH_MODULUS = 2_147_483_647;

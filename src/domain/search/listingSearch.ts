@@ -53,7 +53,7 @@ export function createListingSearch(
   }
 
   /** Sorts by relevance, and equally relevant listings by `ordering`. */
-  return function searchListings(
+  function findListings(
     query: Query,
     ordering: Ordering,
     isIncluded: ListingPredicate = () => true,
@@ -81,5 +81,9 @@ export function createListingSearch(
       isPartial,
       excludedCount: isPartial ? 0 : relevances.size - matches.length,
     };
-  };
+  }
+
+  return { findListings, indexingSteps: textIndex.indexingSteps };
 }
+
+export type ListingSearch = ReturnType<typeof createListingSearch>;

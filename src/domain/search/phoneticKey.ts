@@ -15,8 +15,15 @@ import { transcribeBangla } from './banglaPhonetics';
 import { transcribeLatin } from './latinPhonetics';
 
 const VOWELS = 'aeiouAEOUwy';
-/** Sounds that spellings of one word interchange. */
-const SOUND_CLASSES = [VOWELS, 'bv', 'pf', 'sc', 'gjG'];
+/** Spellings of one word interchange the sounds of a class. */
+export const SOUND_CLASSES = [VOWELS, 'bv', 'pf', 'sc', 'gjG', ...'dhklmnrt'];
+
+const SKELETON_LETTERS: Record<string, string> = Object.fromEntries([
+  ...SOUND_CLASSES.flatMap(sounds =>
+    [...sounds].map(sound => [sound, sounds.charAt(0)]),
+  ),
+  ...[...VOWELS, ...'hDNS'].map(sound => [sound, '']),
+]);
 
 export function isNumeric(word: string): boolean {
   return word.charAt(0) <= '9';
@@ -55,10 +62,3 @@ export function toSkeleton(key: string): string {
   }
   return skeleton;
 }
-
-const SKELETON_LETTERS: Record<string, string> = Object.fromEntries([
-  ...SOUND_CLASSES.flatMap(sounds =>
-    [...sounds].map(sound => [sound, sounds.charAt(0)]),
-  ),
-  ...[...VOWELS, ...'hDNS'].map(sound => [sound, '']),
-]);

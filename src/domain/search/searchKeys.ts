@@ -17,7 +17,7 @@ export interface SearchKeys {
 
 /** Puts a space on both sides of every word, so that `indexOf` can find word boundaries. */
 export function joinWords(words: string[]): string {
-  return ['', ...words, ''].join(' ');
+  return words.length > 0 ? ` ${words.join(' ')} ` : ' ';
 }
 
 function toPhoneticKeys(words: string[]): string[] {

@@ -1,5 +1,5 @@
 import { readWordPair } from './invertedIndex';
-import { isNumeric } from './phoneticKey';
+import { isNumeric, SOUND_CLASSES } from './phoneticKey';
 import type { Query, QueryTerm } from './query';
 import { SCORES } from './scores';
 import type { SearchKeys } from './searchKeys';
@@ -87,6 +87,14 @@ export function createTextIndex(records: readonly SearchKeys[]) {
   }
 
   return {
+    /** Optional: each step builds a part of the index that a query would otherwise build. */
+    indexingSteps: [titleWords, descriptionWords, titlePairs].flatMap(
+      vocabulary =>
+        SOUND_CLASSES.map(sounds => () => {
+          vocabulary.loadPartition(sounds);
+        }),
+    ),
+
     /** Returns one entry for each of `query.words`. */
     scoreWords(query: Query): WordScores[] {
       const wordScores = query.words.map(scoreSpelling);

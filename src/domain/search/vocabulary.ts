@@ -39,12 +39,17 @@ export function createPhoneticVocabulary(
 ) {
   const partitions: Record<string, Map<string, Entry[]>> = {};
 
+  function loadPartition(initialClass: string) {
+    return (partitions[initialClass] ??= groupBySkeletonHead(
+      buildInvertedIndex(texts, initialClass, readKey),
+    ));
+  }
+
   return {
+    loadPartition,
     findMatches(matcher: WordMatcher): VocabularyMatch[] {
       const { initialClass, skeletonHead, acceptsSkeleton, scoreKey } = matcher;
-      const partition = (partitions[initialClass] ??= groupBySkeletonHead(
-        buildInvertedIndex(texts, initialClass, readKey),
-      ));
+      const partition = loadPartition(initialClass);
       const matches: VocabularyMatch[] = [];
       function scoreEntry(entry: Entry) {
         const score = acceptsSkeleton(entry.skeleton) ? scoreKey(entry.key) : 0;

@@ -4,6 +4,7 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import type { Ordering } from '../../domain/geo/ranking';
+import type { ListingSearch } from '../../domain/search/listingSearch';
 import { parseQuery } from '../../domain/search/query';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -34,6 +35,7 @@ function useSaveOnLeave(text: string, hasResults: boolean): void {
 }
 
 interface SearchResultsProps {
+  listingSearch: ListingSearch | undefined;
   text: string;
   filter: SearchFilter;
   ordering: Ordering;
@@ -41,6 +43,7 @@ interface SearchResultsProps {
 }
 
 export const SearchResults = memo(function SearchResultsContent({
+  listingSearch,
   text,
   filter,
   ordering,
@@ -48,7 +51,7 @@ export const SearchResults = memo(function SearchResultsContent({
 }: SearchResultsProps) {
   const { t } = useFormatter();
   const query = useMemo(() => parseQuery(text), [text]);
-  const listings = useListingResults(query, filter, ordering);
+  const listings = useListingResults(listingSearch, query, filter, ordering);
   const shortcuts = useShortcuts(query, filter, ordering);
   const hasShortcuts = Object.values(shortcuts).some(items => items.length > 0);
   const summaries = listings.data?.summaries ?? [];

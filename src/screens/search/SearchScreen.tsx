@@ -10,6 +10,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
+import { useListingSearch } from './useListingSearch';
 import { useRecentSearches } from './useRecentSearches';
 import { NO_FILTER } from './useSearchResults';
 
@@ -18,6 +19,7 @@ const DEBOUNCE_DELAY_MS = 200;
 export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useFormatter();
   const { cachedAt } = useListingIndex();
+  const listingSearch = useListingSearch();
   const { saveSearch } = useRecentSearches();
   // Called here, so that the location prompt cannot interrupt typing.
   const ordering = useOrdering();
@@ -46,6 +48,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
         <SearchSuggestions onSelect={setInputText} />
       ) : (
         <SearchResults
+          listingSearch={listingSearch}
           text={queryText}
           filter={filter}
           ordering={ordering}

@@ -7,7 +7,7 @@ import {
   type Ordering,
 } from '../../domain/geo/ranking';
 import { createListingPredicate } from '../../domain/listingIndex/filters';
-import { createListingSearch } from '../../domain/search/listingSearch';
+import type { ListingSearch } from '../../domain/search/listingSearch';
 import type { Query } from '../../domain/search/query';
 import { createShortcutSearch } from '../../domain/search/shortcutSearch';
 import { useListingIndex, useReferenceData } from '../../hooks/useDirectory';
@@ -26,6 +26,7 @@ export const NO_FILTER: SearchFilter = {
 };
 
 export function useListingResults(
+  listingSearch: ListingSearch | undefined,
   query: Query,
   { categoryId, areaId, isOpenNow }: SearchFilter,
   ordering: Ordering,
@@ -36,12 +37,6 @@ export function useListingResults(
   // Only the open-now filter repeats the search when the clock ticks.
   const filterTime = isOpenNow ? now : 0;
 
-  const searchListings = useMemo(
-    () =>
-      listingIndex.data &&
-      createListingSearch(listingIndex.data, categories ?? []),
-    [listingIndex.data, categories],
-  );
   const data = useMemo(() => {
     const isIncluded = createListingPredicate(
       {
@@ -53,9 +48,9 @@ export function useListingResults(
       },
       filterTime,
     );
-    return searchListings?.(query, ordering, isIncluded);
+    return listingSearch?.findListings(query, ordering, isIncluded);
   }, [
-    searchListings,
+    listingSearch,
     query,
     ordering,
     categories,

@@ -10,14 +10,14 @@ import { buildSummary, type SummaryOverrides } from '../../support/summaries';
 type ListingInput = string | SummaryOverrides;
 
 function createSearch(listings: ListingInput[]) {
-  const searchListings = createListingSearch(
+  const { findListings } = createListingSearch(
     listings.map(listing =>
       buildSummary(typeof listing === 'string' ? { title: listing } : listing),
     ),
     STARTER_CATEGORIES,
   );
   return (text: string, isIncluded?: ListingPredicate) =>
-    searchListings(
+    findListings(
       parseQuery(text),
       { position: getArea('chandpur-sadar') },
       isIncluded,
@@ -88,6 +88,17 @@ describe('matching', () => {
 
     expect(findTitles('oxygen', [listing])).toEqual(['জীবন সেবা']);
   });
+});
+
+it('finds a listing after the indexing steps have run', () => {
+  const summaries = [buildSummary({ title: 'মেঘনা ট্রেডার্স' })];
+  const { findListings, indexingSteps } = createListingSearch(summaries, []);
+
+  indexingSteps.forEach(runStep => runStep());
+
+  expect(findListings(parseQuery('meghna'), { areaIds: [] }).summaries).toEqual(
+    summaries,
+  );
 });
 
 describe('categories and areas', () => {
