@@ -1,4 +1,5 @@
 import type { WeekInterval } from '../hours/weeklyHours';
+import { memoize } from '../search/memoize';
 import type { ListingSummary as Summary } from './summary';
 
 /** A summary without field names. Installed apps read by position, so only append columns. */
@@ -41,6 +42,9 @@ function unpackIntervals(packedIntervals: string): WeekInterval[] {
   return intervals;
 }
 
+/** Listings with the same hours share one array. */
+const getIntervals = memoize(unpackIntervals);
+
 export function packRow(summary: Summary): PackedRow {
   return [
     summary.id,
@@ -62,18 +66,10 @@ export function packRow(summary: Summary): PackedRow {
   ];
 }
 
-/** Reverses `packRow`. Rows with the same hours share one `openIntervals` array. */
-export function unpackRows(rows: PackedRow[]): Summary[] {
-  const intervalCache = new Map<string, WeekInterval[]>();
-  function getIntervals(packedIntervals: string): WeekInterval[] {
-    if (!intervalCache.has(packedIntervals)) {
-      intervalCache.set(packedIntervals, unpackIntervals(packedIntervals));
-    }
-    return intervalCache.get(packedIntervals)!;
-  }
-
+/** Reverses `packRow`. */
+export function unpackRow(row: PackedRow): Summary {
   // Indexed access: array destructuring uses an iterator, which is slow without a JIT.
-  return rows.map(row => ({
+  return {
     id: row[0],
     categoryId: row[1],
     kind: row[2],
@@ -88,5 +84,5 @@ export function unpackRows(rows: PackedRow[]): Summary[] {
     openIntervals: getIntervals(row[11]),
     title: row[12],
     searchKeys: { spelling: row[13], title: row[14], description: row[15] },
-  }));
+  };
 }

@@ -1,9 +1,9 @@
 import { createSearchKeys, SEARCH_KEY_VERSION } from '../search/searchKeys';
-import { packRow, unpackRows } from './packedRow';
+import { packRow, unpackRow } from './packedRow';
 import type { ListingSummary } from './summary';
 
 /** Fewer shards compress better on a first sync, and more make each change a smaller download. */
-export const DEFAULT_SHARD_COUNT = 32;
+export const DEFAULT_SHARD_COUNT = 24;
 
 const HASH_MULTIPLIER = 131;
 const HASH_MODULUS = 2_147_483_647;
@@ -30,7 +30,8 @@ export function unpackSummaries(
   packedSummaries: string,
   searchKeyVersion: number,
 ): ListingSummary[] {
-  const summaries = unpackRows(JSON.parse(packedSummaries));
+  const summaries: ListingSummary[] =
+    JSON.parse(packedSummaries).map(unpackRow);
   if (!summaries.every(summary => typeof summary.title === 'string')) {
     throw new TypeError('packedSummaries contains a row without a title');
   }

@@ -51,6 +51,11 @@ function getSummaryAttributes({ kind, attrs }: Listing): SummaryAttributes {
   }
 }
 
+/** Six decimals are 11 cm. The further digits of a map pin would only enlarge the download. */
+function roundDegrees(degrees: number | null): number | null {
+  return degrees && Number(degrees.toFixed(6));
+}
+
 export function createListingSummary(listing: Listing): ListingSummary {
   const attrs = getSummaryAttributes(listing);
   const searchableText = [
@@ -66,8 +71,8 @@ export function createListingSummary(listing: Listing): ListingSummary {
     title: listing.title,
     phone: listing.phone,
     area: listing.area,
-    lat: listing.lat,
-    lng: listing.lng,
+    lat: roundDegrees(listing.lat),
+    lng: roundDegrees(listing.lng),
     priceBDT: listing.priceBDT,
     priceUnit: listing.priceUnit,
     coverPhotoId: listing.photos[0] ?? null,

@@ -59,7 +59,14 @@ export function transcribeBangla(word: string): string {
   const rules = word.includes(VIRAMA)
     ? SEQUENCE_RULES.concat(CONJUNCT_RULES)
     : SEQUENCE_RULES;
-  return rules
-    .reduce((text, rule) => text.replace(rule[0], rule[1]), word)
-    .replace(/[^a-z]/gi, letter => SOUND_BY_LETTER.get(letter) ?? '');
+  const letters = rules.reduce(
+    (text, rule) => text.replace(rule[0], rule[1]),
+    word,
+  );
+  let key = '';
+  for (let index = 0; index < letters.length; index++) {
+    const letter = letters[index]!;
+    key += letter <= 'z' ? letter : (SOUND_BY_LETTER.get(letter) ?? '');
+  }
+  return key;
 }

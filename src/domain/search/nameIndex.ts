@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import type { Query } from './query';
 import {
   countTitleWords,
@@ -9,20 +10,10 @@ import { SCORES } from './scores';
 import { createSearchKeys, type SearchKeys } from './searchKeys';
 import { createTextIndex } from './textIndex';
 
-const MAX_CACHED_NAME_COUNT = 5000;
 const MIN_MENTION_PREFIX_LENGTH = 4;
 
 /** Pickers index the same names on every keystroke, and normalising is slow on Android. */
-const keysByName = new Map<string, SearchKeys>();
-
-function getNameKeys(name: string): SearchKeys {
-  if (keysByName.size >= MAX_CACHED_NAME_COUNT) {
-    keysByName.clear();
-  }
-  const keys = keysByName.get(name) ?? createSearchKeys(name);
-  keysByName.set(name, keys);
-  return keys;
-}
+const getNameKeys = memoize(createSearchKeys);
 
 /** A whole name that occurs in a query, among other words. */
 export interface Mention<Item> {

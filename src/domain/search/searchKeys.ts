@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import { toPhoneticKey } from './phoneticKey';
 import { removeStopWords } from './stopWords';
 import { tokenizeText } from './tokenize';
@@ -20,8 +21,10 @@ export function joinWords(words: string[]): string {
   return words.length > 0 ? ` ${words.join(' ')} ` : ' ';
 }
 
+const getPhoneticKey = memoize(toPhoneticKey);
+
 function toPhoneticKeys(words: string[]): string[] {
-  return removeStopWords(words).map(toPhoneticKey).filter(Boolean);
+  return removeStopWords(words).map(getPhoneticKey).filter(Boolean);
 }
 
 export function createSearchKeys(title: string, description = ''): SearchKeys {

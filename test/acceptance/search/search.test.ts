@@ -107,10 +107,37 @@ describe('filters', () => {
 describe('shortcuts', () => {
   it('opens a matching category', async () => {
     const app = await searchFor('daktar');
+    await app.findAllByText('See all');
 
-    await app.press(/Doctors.*See all/);
+    await app.press('Doctors');
 
     expect(await app.findByRole('radio', { name: 'Dentist' })).toBeVisible();
+  });
+
+  it('opens Schedules with the mode that the query names', async () => {
+    const app = await searchFor('ট্রেন');
+
+    await app.press('Train schedule');
+
+    expect(
+      await app.findByRole('tab', { name: 'Train', selected: true }),
+    ).toBeVisible();
+  });
+
+  it('opens a matching place', async () => {
+    await saveReferenceRecords('places', [
+      {
+        id: 'rupsha',
+        name: 'রূপসা জমিদার বাড়ি',
+        area: 'faridganj',
+        history: 'An old estate.',
+      },
+    ]);
+    const app = await searchFor('jomidar bari');
+
+    await app.press('রূপসা জমিদার বাড়ি');
+
+    expect(await app.findByText('An old estate.')).toBeVisible();
   });
 
   it('calls a matching contact', async () => {
