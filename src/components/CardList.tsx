@@ -52,6 +52,7 @@ export function CardList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}

@@ -12,9 +12,9 @@ function createQueryScene(name: string, text: string): Scene {
 }
 
 export const scenes: Scene[] = [
-  { name: 'search-suggestions', path },
+  { name: 'suggestions', path },
   {
-    name: 'search-recent',
+    name: 'recent',
     path,
     async act({ page, fill, t }) {
       for (const text of ['mayer doa', 'দাঁতের ডাক্তার', 'hajiganj pharmacy']) {
@@ -25,19 +25,19 @@ export const scenes: Scene[] = [
       await page.getByText(t('search.recent')).waitFor();
     },
   },
-  createQueryScene('search-listings', 'mayer doa'),
-  createQueryScene('search-category', 'daktar'),
-  createQueryScene('search-feature', 'launch'),
-  createQueryScene('search-contacts', 'thana'),
-  createQueryScene('search-places', 'mosjid'),
-  createQueryScene('search-closest', 'mayer doa tailors'),
-  createQueryScene('search-no-results', 'helicopter'),
+  createQueryScene('listings', 'mayer doa'),
+  createQueryScene('category', 'daktar'),
+  createQueryScene('feature', 'launch'),
+  createQueryScene('contacts', 'thana'),
+  createQueryScene('places', 'mosjid'),
+  createQueryScene('closest', 'mayer doa tailors'),
+  createQueryScene('no-results', 'helicopter'),
   {
-    ...createQueryScene('search-filtered-out', 'biriyani'),
+    ...createQueryScene('filtered-out', 'biriyani'),
     path: 'search?categoryId=doctor',
   },
   {
-    name: 'search-category-filter',
+    name: 'category-filter',
     path,
     act: ({ page, t }) =>
       page
@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
         .last()
         .click(),
   },
-  { ...createQueryScene('search-offline', 'pharmacy'), network: 'offline' },
-  { ...createQueryScene('search-loading', 'pharmacy'), network: 'stalled' },
-  { ...createQueryScene('search-error', 'fire'), network: 'unreachable' },
+  { ...createQueryScene('offline', 'pharmacy'), network: 'offline' },
+  { ...createQueryScene('loading', 'pharmacy'), network: 'stalled' },
+  { ...createQueryScene('error', 'fire'), network: 'unreachable' },
 ];

@@ -4,9 +4,10 @@ import { AREAS } from '../geo/areas';
 import type { NamedRecord } from '../text/language';
 import { compareMentions, createNameIndex, type Mention } from './nameIndex';
 import type { Query } from './query';
+import { SCORES } from './scores';
 
-/** Puts a listing's category or area below a close match in its title, and above its description. */
-const FACET_WEIGHT = 0.75;
+/** Puts a synonym or a part of a name below a close match in a title, and above a description. */
+const INDIRECT_MATCH_WEIGHT = 0.75;
 
 /** Decides between names that match equally: "Hospital" is a category and also its parent. */
 const SPECIFICITY = { wordOfName: 0, topLevelName: 1, childName: 2 };
@@ -15,6 +16,7 @@ interface FacetLabel {
   id: string;
   names: readonly string[];
   specificity: number;
+  isOwnName?: boolean;
 }
 
 /** The categories or areas that one query word names. */
@@ -39,12 +41,12 @@ function createLabels(
 ): FacetLabel[] {
   const { id, parentId } = record;
   const names = getRecordNames(record);
+  const specificity = parentId
+    ? SPECIFICITY.childName
+    : SPECIFICITY.topLevelName;
   return [
-    {
-      id,
-      names: [...names, ...synonyms],
-      specificity: parentId ? SPECIFICITY.childName : SPECIFICITY.topLevelName,
-    },
+    { id, names, specificity, isOwnName: true },
+    { id, names: synonyms, specificity },
     {
       id,
       names: names
@@ -57,6 +59,13 @@ function createLabels(
 
 function compareLabels(a: Mention<FacetLabel>, b: Mention<FacetLabel>) {
   return compareMentions(a, b) || b.item.specificity - a.item.specificity;
+}
+
+/** Every pharmacy matches "pharmacy" fully, whatever its title, so that the nearest comes first. */
+function getFacetScore({ item, score }: Mention<FacetLabel>): number {
+  return item.isOwnName && score >= SCORES.phonetic
+    ? SCORES.exact
+    : Math.round(score * INDIRECT_MATCH_WEIGHT);
 }
 
 function createFacet(
@@ -75,11 +84,15 @@ function createFacet(
       if (!best) {
         return [];
       }
-      const ids = candidates
-        .filter(mention => compareLabels(mention, best) === 0)
-        .flatMap(({ item }) => expandId(item.id));
-      const score = Math.round(best.score * FACET_WEIGHT);
-      return { field, ids, wordIndex, score };
+      const bestMentions = candidates.filter(
+        mention => compareLabels(mention, best) === 0,
+      );
+      return bestMentions.map(mention => ({
+        field,
+        ids: expandId(mention.item.id),
+        wordIndex,
+        score: getFacetScore(mention),
+      }));
     });
   };
 }

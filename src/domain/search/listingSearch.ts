@@ -62,8 +62,9 @@ export function createListingSearch(
     const wordScores = scoreWords(query, facets);
     const completeMatches = findCompleteMatches(wordScores);
     // Half of a category's name is no near miss: গাড়ি ভাড়া must not offer বাড়ি ভাড়া.
+    const facetWordCount = new Set(facets.map(facet => facet.wordIndex)).size;
     const isPartial =
-      completeMatches.size === 0 && facets.length < query.words.length;
+      completeMatches.size === 0 && facetWordCount < query.words.length;
     const relevances = isPartial
       ? findPartialMatches(wordScores, summaries.length)
       : completeMatches;

@@ -5,7 +5,7 @@ export const SCORES = {
   exactPrefix: 85,
   /** Deducted up to three times as the phonetic distance grows. */
   distanceStep: 10,
-  prefixPenalty: 20,
+  prefixPenalty: 15,
   /** For a translation, stem or acronym of the typed word. */
   variantPenalty: 5,
   /** Puts the best match in a description below the worst in a title. */

@@ -4,7 +4,7 @@ export const search: typeof english = {
   recent: 'আগে যা খুঁজেছেন',
   clearRecent: 'সব মুছুন',
   suggestions: 'খুঁজে দেখতে পারেন',
-  scriptHint: 'বাংলা বা ইংরেজি, যেভাবে খুশি লিখুন: ডাক্তার, daktar বা doctor।',
+  scriptHint: 'যেভাবে খুশি লিখুন: ডাক্তার, daktar বা doctor।',
   examples: {
     childDoctor: 'শিশু ডাক্তার',
     pharmacy: 'ফার্মেসি',

@@ -2,7 +2,7 @@ export const search = {
   recent: 'Recent searches',
   clearRecent: 'Clear all',
   suggestions: 'Try searching for',
-  scriptHint: 'Type in Bangla or English: ডাক্তার, daktar and doctor all work.',
+  scriptHint: 'Type it your way: ডাক্তার, daktar or doctor.',
   examples: {
     childDoctor: 'Child doctor',
     pharmacy: 'Pharmacy',

@@ -55,7 +55,8 @@ export const SearchResults = memo(function SearchResultsContent({
   const shortcuts = useShortcuts(query, filter, ordering);
   const hasShortcuts = Object.values(shortcuts).some(items => items.length > 0);
   const summaries = listings.data?.summaries ?? [];
-  useSaveOnLeave(text, hasShortcuts || summaries.length > 0);
+  const hasResults = hasShortcuts || summaries.length > 0;
+  useSaveOnLeave(text, hasResults);
 
   return (
     <CardList
@@ -64,16 +65,18 @@ export const SearchResults = memo(function SearchResultsContent({
       getKey={summary => summary.id}
       renderItem={summary => <ListingRow summary={summary} isCompact />}
       header={
-        <>
-          {hasShortcuts && <ShortcutList shortcuts={shortcuts} />}
-          {summaries.length > 0 && (
-            <AppText aria-live="polite" variant="caption" color="textCaption">
-              {listings.data?.isPartial
-                ? t('search.closestResults')
-                : t('category.resultCount', { count: summaries.length })}
-            </AppText>
-          )}
-        </>
+        hasResults && (
+          <>
+            {hasShortcuts && <ShortcutList shortcuts={shortcuts} />}
+            {summaries.length > 0 && (
+              <AppText aria-live="polite" variant="caption" color="textCaption">
+                {listings.data?.isPartial
+                  ? t('search.closestResults')
+                  : t('category.resultCount', { count: summaries.length })}
+              </AppText>
+            )}
+          </>
+        )
       }
       empty={
         <AsyncContent state={listings}>

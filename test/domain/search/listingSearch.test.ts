@@ -155,6 +155,24 @@ describe('ranking', () => {
     );
   });
 
+  it('ranks a phonetic prefix of a title above an exact match in a description', () => {
+    expect(
+      findTitles('launch', [
+        { title: 'Grand Padma', description: 'Beside the launch terminal' },
+        'লঞ্চঘাট কাবাব',
+      ]),
+    ).toEqual(['লঞ্চঘাট কাবাব', 'Grand Padma']);
+  });
+
+  it("ranks a category's listings by distance for its name, whatever their titles", () => {
+    expect(
+      findTitles('pharmacy', [
+        { title: 'Life Pharmacy', categoryId: 'pharmacy', area: 'kachua' },
+        { title: 'জনসেবা মেডিকেল হল', categoryId: 'pharmacy' },
+      ]),
+    ).toEqual(['জনসেবা মেডিকেল হল', 'Life Pharmacy']);
+  });
+
   it('ranks equal matches by distance', () => {
     expect(
       findTitles('karim', [
