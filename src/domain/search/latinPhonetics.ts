@@ -24,12 +24,12 @@ const RULES: [RegExp, string][] = [
   [/bh/g, 'v'],
   [/([cdgjkst])h+/g, '$1'],
   // Vowels.
+  [/([^aeiouE])y(?![aeiouE])/g, '$1Ei'],
   [/au/g, 'aw'],
   [/u(?=[^aeiouE](?:[^aeiouE]|$))/g, 'U'],
   [/ee/g, 'i'],
   [/oo/g, 'u'],
   [/ea/g, 'eE'],
-  [/([^aeiou])y(?![aeiou])/g, '$1Ei'],
 ];
 
 /** Transcribes one word of `tokenizeText` into the alphabet of phoneticKey.ts. */
