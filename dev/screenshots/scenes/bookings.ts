@@ -11,12 +11,10 @@ const INBOX_PATH = 'activity?tab=inbox';
 const RUN_PATH = `launch-padma-tara/${getDate(3)}`;
 const TICKET_PATH = `tickets/${RUN_PATH}/launch-chandpur/launch-sadarghat`;
 
-async function chooseSlot({ page, formatDigits }: SceneContext) {
-  await page
-    .getByRole('radio', { name: /[^:]{4}$/, disabled: false })
-    .nth(1)
-    .click();
-  await page.getByRole('radio', { name: formatDigits('9:45') }).click();
+/** Chooses a free slot on the second date that has one. */
+async function chooseSlot({ page, press, formatDigits }: SceneContext) {
+  await page.getByRole('radio', { disabled: false }).nth(1).click();
+  await press(formatDigits('9:45'), 'radio');
 }
 
 export const scenes: Scene[] = [
@@ -102,7 +100,16 @@ export const scenes: Scene[] = [
     name: 'detail-provider',
     path: INBOX_PATH,
     login: 'provider',
-    act: ({ press }) => press(SAMPLE_LOGINS.member.name),
+    async act({ page, press, t }) {
+      await press(SAMPLE_LOGINS.member.name);
+      await page
+        .getByText(t('bookings.detail.note'), { exact: true })
+        .waitFor();
+      await page
+        .getByText(t('bookings.card.overlaps'))
+        .filter({ visible: true })
+        .waitFor();
+    },
   },
   {
     name: 'detail-unavailable',

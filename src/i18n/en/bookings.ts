@@ -58,7 +58,7 @@ export const bookings = {
     note: 'Note',
     doctorNote: 'Note for the doctor',
     terms:
-      'You get an answer within 24 hours, and before the start. Pay the provider directly; the app takes no payment. The provider sees your name and phone number.',
+      'The answer is due within 24 hours, and before the start. Pay the provider directly; the app takes no payment. The provider sees your name and phone number.',
     answerDue: 'Answer by: {{time}}',
     submit: 'Send request',
     sent: 'Request sent',
@@ -89,7 +89,7 @@ export const bookings = {
     answerWithin: 'Answer due in {{duration}}',
     showCode: 'Show this code',
     showAtCounter: 'Show at the counter',
-    pay: 'pay {{price}}',
+    payment: { requester: 'Pay {{price}}', provider: 'Collect {{price}}' },
     patient: 'Patient: {{name}}, age {{age}}',
     findAnother: 'Find another',
     overlaps: 'Already accepted for the same time:',
@@ -176,6 +176,7 @@ export const bookings = {
     empty: 'No closed dates',
     emptyHint:
       'Close a date to stop its requests. It takes effect at once, with no review.',
+    listTitle: 'Closed for bookings',
     add: 'Close a date',
     closeTitle: 'Close {{date}}?',
     noneAffected: 'There are no bookings on this date.',

@@ -130,7 +130,7 @@ describe('a doctor', () => {
 
       await app.press('Send request');
       await app.findByText(NETWORK_ERROR);
-      await app.press('Send request');
+      await app.press('Try again');
 
       await app.findByText('Pending');
       expect(await readRecords('bookings')).toMatchObject([
@@ -258,7 +258,7 @@ describe('a ticket', () => {
 
     await app.press('Send request');
     await app.findByText(NETWORK_ERROR);
-    await app.press('Send request');
+    await app.press('Try again');
 
     await app.findByText('Pending');
     expect(await readRecords('bookings')).toMatchObject([

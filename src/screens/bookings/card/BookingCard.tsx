@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider, Row } from '../../../components/Layout';
+import { Touchable } from '../../../components/Touchable';
 import { isBookingActive } from '../../../domain/bookings/status';
 import { useMarkNotificationsSeen } from '../../../hooks/useNotifications';
 import { useNow } from '../../../hooks/useNow';
@@ -47,12 +48,13 @@ export function BookingCard(props: BookingProps) {
   useMarkNotificationsSeen('bookings', props.booking.id);
   return (
     <Card>
-      <BookingHeader
-        {...props}
+      <Touchable
         onPress={() =>
           navigation.navigate('BookingDetail', { bookingId: props.booking.id })
         }
-      />
+      >
+        <BookingHeader {...props} />
+      </Touchable>
       {isActive ? <ActiveBookingContent {...props} /> : <Outcome {...props} />}
     </Card>
   );

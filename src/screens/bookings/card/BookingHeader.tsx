@@ -1,7 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
-import { SummaryRow } from '../../../components/SummaryRow';
+import { Column, Row } from '../../../components/Layout';
 import type { Tone } from '../../../config/theme';
 import type {
   Booking,
@@ -50,11 +51,7 @@ export function StatusBadge({ status }: { status: BookingStatus }) {
 }
 
 /** A requester sees what they booked first; a provider sees who booked it. */
-export function BookingHeader({
-  booking,
-  viewer,
-  onPress,
-}: BookingProps & { onPress?(): void }) {
+export function BookingHeader({ booking, viewer }: BookingProps) {
   const formatter = useFormatter();
   const now = useNow();
   const category = useCategory(booking.categoryId);
@@ -71,22 +68,31 @@ export function BookingHeader({
   );
 
   return (
-    <SummaryRow
-      leading={<IconTile {...appearance} size={44} />}
-      title={
-        viewer === 'provider' ? formatRequesterName(booking, formatter) : title
-      }
-      trailing={<StatusBadge status={getCurrentStatus(booking, now)} />}
-      onPress={onPress}
-    >
-      <AppText variant="captionStrong" color="textSecondary">
-        {formatPeriod(booking, now, formatter)}
-      </AppText>
-      {!!details && (
-        <AppText variant="caption" color="textCaption">
-          {details}
+    <Row gap="md" align="flex-start">
+      <IconTile {...appearance} />
+      <Column fill>
+        <Row wrap align="flex-start" style={styles.titleRow}>
+          <AppText variant="subheading" style={styles.title}>
+            {viewer === 'provider'
+              ? formatRequesterName(booking, formatter)
+              : title}
+          </AppText>
+          <StatusBadge status={getCurrentStatus(booking, now)} />
+        </Row>
+        <AppText variant="captionStrong" color="textSecondary">
+          {formatPeriod(booking, now, formatter)}
         </AppText>
-      )}
-    </SummaryRow>
+        {!!details && (
+          <AppText variant="caption" color="textCaption">
+            {details}
+          </AppText>
+        )}
+      </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { rowGap: 0 },
+  title: { flexGrow: 1, flexBasis: '52%' },
+});

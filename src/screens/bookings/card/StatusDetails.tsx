@@ -10,7 +10,6 @@ import { getCurrentStatus } from '../../../domain/bookings/status';
 import { TRANSPORT_MODES } from '../../../domain/schedules/schedule';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/dhakaTime';
 import { useNow } from '../../../hooks/useNow';
-import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { describeOutcome } from '../bookingText';
@@ -42,19 +41,16 @@ export function ReferenceCode({
   isLarge,
 }: BookingProps & { isLarge?: boolean }) {
   const { t, formatPrice } = useFormatter();
-  const price = !!priceBDT && formatPrice(priceBDT);
-  const caption =
-    viewer === 'provider'
-      ? joinDetails(t('bookings.detail.referenceCode'), price)
-      : joinDetails(
-          t(trip ? 'bookings.card.showAtCounter' : 'bookings.card.showCode'),
-          price && t('bookings.card.pay', { price }),
-        );
+  const requesterCaption = t(
+    trip ? 'bookings.card.showAtCounter' : 'bookings.card.showCode',
+  );
   const align = isLarge ? 'center' : undefined;
   return (
     <Column>
       <AppText variant="caption" color="textSecondary" align={align}>
-        {caption}
+        {viewer === 'provider'
+          ? t('bookings.detail.referenceCode')
+          : requesterCaption}
       </AppText>
       <AppText
         variant={isLarge ? 'display' : 'heading'}
@@ -64,6 +60,13 @@ export function ReferenceCode({
       >
         {formatReferenceCode(referenceCode ?? '')}
       </AppText>
+      {!!priceBDT && (
+        <AppText variant="caption" color="textSecondary" align={align}>
+          {t(`bookings.card.payment.${viewer}`, {
+            price: formatPrice(priceBDT),
+          })}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
+import { SectionHeader } from '../../../components/SectionHeader';
 import type { BookingResource } from '../../../domain/bookings/availability';
 import { getBookableDateRange } from '../../../domain/bookings/period';
 import type { IsoDate } from '../../../domain/time/dhakaTime';
@@ -49,11 +50,16 @@ function ClosedDateList({ resource }: { resource: BookingResource }) {
             />
           )}
           header={
-            'listingId' in resource ? (
-              <ListingHeader listingId={resource.listingId} />
-            ) : (
-              <DepartureHeader departureId={resource.departureId} />
-            )
+            <>
+              {'listingId' in resource ? (
+                <ListingHeader listingId={resource.listingId} />
+              ) : (
+                <DepartureHeader departureId={resource.departureId} />
+              )}
+              {closedDates.length > 0 && (
+                <SectionHeader title={t('bookings.closedDates.listTitle')} />
+              )}
+            </>
           }
           empty={
             <EmptyState

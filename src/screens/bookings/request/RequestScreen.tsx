@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import {
   AsyncContent,
   type AsyncState,
@@ -11,6 +11,7 @@ import { Column } from '../../../components/Layout';
 import { ErrorNotice, Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { getAnswerDueAt } from '../../../domain/bookings/status';
+import { hasErrorCode } from '../../../domain/callables/AppError';
 import { useExternalActions } from '../../../hooks/useExternalActions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
@@ -24,11 +25,20 @@ function PeriodSummary({ period }: { period: BookingPeriod }) {
   const answerDueAt = getAnswerDueAt(period.startAt, now);
   return (
     <Column>
-      <AppText variant="label" align="center">
+      <AppText
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {formatPeriod(period, now, formatter)}
       </AppText>
       {answerDueAt > now && (
-        <AppText variant="caption" color="textCaption" align="center">
+        <AppText
+          variant="caption"
+          color="textCaption"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {formatter.t('bookings.request.answerDue', {
             time: formatter.formatDateTime(answerDueAt, now),
           })}
@@ -59,6 +69,7 @@ export function RequestScreen({
 }: RequestScreenProps) {
   const { t } = useFormatter();
   const isOnline = useIsOnline();
+  const canRetry = hasErrorCode(submission.error, 'common.network');
   return (
     <Screen
       title={title}
@@ -67,9 +78,9 @@ export function RequestScreen({
       footer={
         <>
           <ErrorNotice error={submission.error} />
-          {period && <PeriodSummary period={period} />}
+          {period && !submission.error && <PeriodSummary period={period} />}
           <Button
-            label={t('bookings.request.submit')}
+            label={t(canRetry ? 'common.retry' : 'bookings.request.submit')}
             isLoading={submission.isPending}
             isDisabled={!isOnline}
             onPress={onSubmit}

@@ -80,7 +80,10 @@ export function SlotRequestForm({
         listing={listing}
         startAt={startAt}
         errorMessage={fieldState.error?.message}
-        onChange={field.onChange}
+        onChange={newStartAt => {
+          submission.clearError();
+          field.onChange(newStartAt);
+        }}
       />
       <TextField
         control={control}

@@ -113,7 +113,10 @@ export function TicketRequestForm({
         departure={departure}
         tripKey={tripKey}
         errorMessage={dateController.fieldState.error?.message}
-        onChange={dateController.field.onChange}
+        onChange={newServiceDate => {
+          submission.clearError();
+          dateController.field.onChange(newServiceDate);
+        }}
       />
       {fareClasses.length > 0 && (
         <ChoiceField

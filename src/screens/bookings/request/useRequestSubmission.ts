@@ -45,7 +45,7 @@ export function useRequestSubmission<Request extends z.ZodType>(
   const { allowExit } = useDiscardGuard(hasUnsavedInput);
   const requireAccount = useRequireAccount();
   const requestPermissionOnce = useNotificationPermissionPrompt();
-  const { mutate, isPending, error } = useCallableMutation(contract, {
+  const { mutate, reset, isPending, error } = useCallableMutation(contract, {
     onError,
     onSuccess() {
       allowExit();
@@ -64,5 +64,11 @@ export function useRequestSubmission<Request extends z.ZodType>(
     }
   }
 
-  return { sendRequest, isPending, error };
+  function clearError() {
+    if (error) {
+      reset();
+    }
+  }
+
+  return { sendRequest, clearError, isPending, error };
 }
