@@ -34,6 +34,9 @@ import { NOW } from './times';
 
 const SEATS_TOTAL = 10;
 
+// These tests run up to 180 transactions, and the emulator resolves contention by lock timeouts.
+jest.setTimeout(240_000);
+
 function createUsers(userCount: number) {
   return Promise.all(Array.from({ length: userCount }, () => createTestUser()));
 }
