@@ -1,5 +1,4 @@
 import { DateField, TimeField } from '../../components/form/DateTimeFields';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import {
@@ -12,7 +11,6 @@ import {
   listBloodRequestsContract,
 } from '../../domain/blood/contracts';
 import { getDhakaDate } from '../../domain/time/dhakaTime';
-import { useAreaOptions } from '../../hooks/useAreaOptions';
 import { useCallableMutation } from '../../hooks/useCallable';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -23,6 +21,7 @@ import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
+import { AreaField } from '../common/AreaField';
 import { FormScreen } from '../common/FormScreen';
 import { BloodGroupField } from './BloodGroupGrid';
 
@@ -32,7 +31,6 @@ export function BloodRequestFormScreen({
 }: ScreenProps<'BloodRequestForm'>) {
   const { t } = useFormatter();
   const now = useNow();
-  const areaOptions = useAreaOptions();
   const idempotencyKey = useRequestId();
   const requireAccount = useRequireAccount();
   const { showToast } = useDialogs();
@@ -91,13 +89,7 @@ export function BloodRequestFormScreen({
         label={t('blood.form.hospital')}
         icon="business-outline"
       />
-      <SelectField
-        control={control}
-        name="area"
-        label={t('common.area')}
-        icon="location-outline"
-        options={areaOptions}
-      />
+      <AreaField control={control} name="area" />
       <DateField
         control={control}
         name="neededDate"

@@ -1,7 +1,6 @@
 import { AsyncContent } from '../../components/AsyncContent';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateTimeFields';
-import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { Screen } from '../../components/Screen';
 import type { User } from '../../domain/accounts/user';
@@ -11,7 +10,6 @@ import {
   type DonorProfile,
 } from '../../domain/blood/donor';
 import { getDhakaDate } from '../../domain/time/dhakaTime';
-import { useAreaOptions } from '../../hooks/useAreaOptions';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useNow } from '../../hooks/useNow';
@@ -26,6 +24,7 @@ import {
   subscribeToDonorProfile,
 } from '../../services/blood';
 import { AccountGate } from '../common/AccountGate';
+import { AreaField } from '../common/AreaField';
 import { FormScreen } from '../common/FormScreen';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { BloodGroupField } from './BloodGroupGrid';
@@ -41,7 +40,6 @@ function DonorForm({
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const now = useNow();
-  const areaOptions = useAreaOptions();
   const requireAccount = useRequireAccount();
   const { showToast } = useDialogs();
   const { control, handleSubmit, formState } = useSchemaForm(
@@ -86,13 +84,7 @@ function DonorForm({
         name="bloodGroup"
         label={t('blood.profile.bloodGroup')}
       />
-      <SelectField
-        control={control}
-        name="area"
-        label={t('common.area')}
-        icon="location-outline"
-        options={areaOptions}
-      />
+      <AreaField control={control} name="area" />
       <DateField
         control={control}
         name="lastDonatedAt"

@@ -6,9 +6,9 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import type { ProfileContent } from '../../domain/matrimony/profile';
 import { getDateParts, getDhakaDate } from '../../domain/time/dhakaTime';
-import { useAreaOptions } from '../../hooks/useAreaOptions';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
+import { AreaField } from '../common/AreaField';
 import { PhotosField } from '../common/PhotosField';
 import { useProfileOptions } from './useProfileOptions';
 
@@ -26,7 +26,6 @@ export function ProfileFields({
 }: ProfileFieldsProps) {
   const { t } = useFormatter();
   const today = getDhakaDate(useNow());
-  const areaOptions = useAreaOptions();
   const { genders, religions, educationLevels } = useProfileOptions();
   const hasPhoto = useWatch({ control, name: 'photoIds' }).length > 0;
   return (
@@ -66,13 +65,7 @@ export function ProfileFields({
         icon="school-outline"
         options={educationLevels}
       />
-      <SelectField
-        control={control}
-        name="area"
-        label={t('common.area')}
-        icon="location-outline"
-        options={areaOptions}
-      />
+      <AreaField control={control} name="area" />
       <TextField
         control={control}
         name="about"
