@@ -22,9 +22,15 @@ const PROJECT_GROUPS = [
 runCommand(async () => {
   const exitCodes = await Promise.all(
     PROJECT_GROUPS.map((projects, index) =>
-      runProcess('tsx', ['test/run.ts', '--selectProjects', ...projects], {
-        MOHONA_PORT_OFFSET: String(portOffset + (index + 1) * PORT_OFFSET_STEP),
-      }),
+      runProcess(
+        'node',
+        ['--import', 'tsx', 'test/run.ts', '--selectProjects', ...projects],
+        {
+          MOHONA_PORT_OFFSET: String(
+            portOffset + (index + 1) * PORT_OFFSET_STEP,
+          ),
+        },
+      ),
     ),
   );
   return Math.max(...exitCodes);

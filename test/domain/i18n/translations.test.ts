@@ -45,5 +45,6 @@ it('has English words without Bangla only where English is intended', () => {
   expect(untranslatedKeys).toEqual([
     'home.otherLanguageShort',
     'home.switchLanguage',
+    'accounts.languages.en',
   ]);
 });
