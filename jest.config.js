@@ -39,7 +39,6 @@ const acceptanceProject = {
 module.exports = {
   // The test files share one set of emulators, so they run one at a time.
   maxWorkers: 1,
-  globalSetup: './scripts/buildRules.js',
   workerIdleMemoryLimit: '1500MB',
   testSequencer: './test/jest/sequencer.js',
   testTimeout: 90_000,

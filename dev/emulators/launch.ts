@@ -57,7 +57,6 @@ export async function launchEmulators(): Promise<void> {
 
   console.log('Starting the Firebase emulators…');
   buildFunctions();
-  require('../../scripts/buildRules')();
   writeLocalSecrets();
   await startServer({
     name: `emulators-${portOffset}`,

@@ -47,7 +47,6 @@ async function ensureSampleDistrict(): Promise<void> {
 }
 
 runCommand(async () => {
-  require('../../scripts/buildRules')();
   const scenes = loadScenes().filter(
     ({ name }) =>
       namePrefixes.length === 0 ||

@@ -7,10 +7,8 @@ import { callables } from './features';
 import { runMaintenance } from './maintenance/runMaintenance';
 
 export * from './deletion';
-export * from './posting';
 export * from './notifications';
 export * from './messages';
-export * from './blood';
 export * from './listingIndex';
 export * from './photos';
 

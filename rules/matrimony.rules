@@ -1,3 +1,0 @@
-match /matrimonyProfiles/{userId} {
-  allow get: if isUser(userId);
-}

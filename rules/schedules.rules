@@ -1,4 +1,0 @@
-// Only the server knows which account answers a departure's requests.
-match /departureManagers/{departureId} {
-  allow read, write: if false;
-}
