@@ -1,3 +1,4 @@
+import { createCorpus } from './invertedIndex';
 import { toPhoneticKey } from './phoneticKey';
 import { joinWords } from './searchKeys';
 import { tokenizeText } from './tokenize';
@@ -84,7 +85,9 @@ const SYNONYM_GROUPS = [
 const keyGroups = SYNONYM_GROUPS.map(group =>
   tokenizeText(group).map(toPhoneticKey),
 );
-const vocabulary = createPhoneticVocabulary(keyGroups.map(joinWords));
+const vocabulary = createPhoneticVocabulary(
+  createCorpus(keyGroups.map(joinWords)),
+);
 
 /** Returns the phonetic keys of the words that mean the same as the word of `key`. */
 export function findSynonymKeys(key: string): string[] {

@@ -14,6 +14,8 @@ import { createWordMatcher, type WordMatcher } from './wordMatcher';
 
 /** One reading of one query word, or of two adjacent words. */
 export interface QueryTerm {
+  /** Equal for terms that match the same words. */
+  id: string;
   key: string;
   wordIndexes: number[];
   penalty: number;
@@ -38,16 +40,16 @@ function createTerms(
 ): QueryTerm[] {
   return [...new Set([typedKey, ...variantKeys])].filter(Boolean).map(key => {
     const isTyped = key === typedKey;
-    const strictMatcher = createWordMatcher(key, 'strict');
+    const mode = isTyped && wordIndexes.length === 1 ? 'fuzzy' : 'strict';
+    const matcher = createWordMatcher(key, mode);
     return {
+      id: `${mode} ${key}`,
       key,
       wordIndexes,
       penalty: isTyped ? 0 : SCORES.variantPenalty,
-      matcher:
-        isTyped && wordIndexes.length === 1
-          ? createWordMatcher(key, 'fuzzy')
-          : strictMatcher,
-      strictMatcher,
+      matcher,
+      strictMatcher:
+        mode === 'strict' ? matcher : createWordMatcher(key, 'strict'),
     };
   });
 }

@@ -10,8 +10,17 @@ const MIN_PARTIAL_SCORE = 25;
 /** The relevance of each matching record, by record index. */
 export type Relevances = Map<number, number>;
 
+/** Runs for every result, so it allocates nothing. */
 export function countTitleWords({ title }: SearchKeys): number {
-  return title.split(' ').length - 2;
+  let wordCount = 0;
+  for (
+    let end = title.indexOf(' ', 1);
+    end > 0;
+    end = title.indexOf(' ', end + 1)
+  ) {
+    wordCount++;
+  }
+  return wordCount;
 }
 
 export function deleteBelow(

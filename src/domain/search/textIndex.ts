@@ -1,4 +1,4 @@
-import { readWordPair } from './invertedIndex';
+import { createCorpus, readWordPair } from './invertedIndex';
 import { isNumeric, SOUND_CLASSES } from './phoneticKey';
 import type { Query, QueryTerm } from './query';
 import { SCORES } from './scores';
@@ -12,8 +12,25 @@ import {
 const MIN_DESCRIPTION_KEY_LENGTH = 2;
 const MIN_PAIR_KEY_LENGTH = 4;
 
+/** The letters that words start with, in groups that take about equally long to index. */
+const LETTER_GROUPS = [
+  'abcdefghijklm',
+  'nopqrstuvwxyz',
+  'অআইউএও',
+  'কখগঘচছ',
+  'জঝটডঢত',
+  'থদধনপফ',
+  'বভময',
+  'রলশসহ',
+];
+
 /** The best score of one query word in each record that it matches, by record index. */
 export type WordScores = Map<number, number>;
+
+interface TermMatches {
+  titleMatches: VocabularyMatch[];
+  descriptionMatches: VocabularyMatch[];
+}
 
 export function addMatches(
   scores: WordScores,
@@ -27,6 +44,18 @@ export function addMatches(
         scores.set(recordIndex, score);
       }
     });
+  });
+}
+
+function addTermMatches(
+  wordScores: WordScores[],
+  { wordIndexes, penalty }: QueryTerm,
+  { titleMatches, descriptionMatches }: TermMatches,
+): void {
+  wordIndexes.forEach(wordIndex => {
+    const scores = wordScores[wordIndex]!;
+    addMatches(scores, titleMatches, penalty);
+    addMatches(scores, descriptionMatches, penalty + SCORES.descriptionPenalty);
   });
 }
 
@@ -45,14 +74,14 @@ function removeLooseMatches(
 
 /** Finds the records whose title or description matches each word of a query. */
 export function createTextIndex(records: readonly SearchKeys[]) {
-  const titles = records.map(keys => keys.title);
+  const titles = createCorpus(records.map(keys => keys.title));
   const spellings = createSpellingVocabulary(
-    records.map(keys => keys.spelling),
+    createCorpus(records.map(keys => keys.spelling)),
   );
   const titleWords = createPhoneticVocabulary(titles);
   const titlePairs = createPhoneticVocabulary(titles, readWordPair);
   const descriptionWords = createPhoneticVocabulary(
-    records.map(keys => keys.description),
+    createCorpus(records.map(keys => keys.description)),
   );
 
   function scoreSpelling(word: string): WordScores {
@@ -61,8 +90,11 @@ export function createTextIndex(records: readonly SearchKeys[]) {
     return scores;
   }
 
-  function scoreTerm(wordScores: WordScores[], term: QueryTerm): void {
-    const { key, penalty, matcher, strictMatcher } = term;
+  function findTermMatches({
+    key,
+    matcher,
+    strictMatcher,
+  }: QueryTerm): TermMatches {
     const descriptionMatches =
       key.length >= MIN_DESCRIPTION_KEY_LENGTH || isNumeric(key)
         ? descriptionWords.findMatches(strictMatcher)
@@ -75,30 +107,33 @@ export function createTextIndex(records: readonly SearchKeys[]) {
       titleWords.findMatches(matcher).concat(pairMatches),
       descriptionMatches,
     );
-    term.wordIndexes.forEach(wordIndex => {
-      const scores = wordScores[wordIndex]!;
-      addMatches(scores, titleMatches, penalty);
-      addMatches(
-        scores,
-        descriptionMatches,
-        penalty + SCORES.descriptionPenalty,
-      );
-    });
+    return { titleMatches, descriptionMatches };
   }
+
+  /** A keystroke changes one word, so the other words reuse the previous query's matches. */
+  let previousMatches = new Map<string, TermMatches>();
 
   return {
     /** Optional: each step builds a part of the index that a query would otherwise build. */
-    indexingSteps: [titleWords, descriptionWords, titlePairs].flatMap(
-      vocabulary =>
-        SOUND_CLASSES.map(sounds => () => {
-          vocabulary.loadPartition(sounds);
-        }),
-    ),
+    indexingSteps: [
+      ...[titleWords, descriptionWords, titlePairs].flatMap(vocabulary =>
+        SOUND_CLASSES.map(sounds => () => vocabulary.loadPartition(sounds)),
+      ),
+      ...LETTER_GROUPS.map(
+        letters => () => [...letters].forEach(spellings.loadPartition),
+      ),
+    ],
 
     /** Returns one entry for each of `query.words`. */
     scoreWords(query: Query): WordScores[] {
       const wordScores = query.words.map(scoreSpelling);
-      query.terms.forEach(term => scoreTerm(wordScores, term));
+      const matchesByTerm = new Map<string, TermMatches>();
+      query.terms.forEach(term => {
+        const matches = previousMatches.get(term.id) ?? findTermMatches(term);
+        matchesByTerm.set(term.id, matches);
+        addTermMatches(wordScores, term, matches);
+      });
+      previousMatches = matchesByTerm;
       return wordScores;
     },
   };

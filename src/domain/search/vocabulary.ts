@@ -1,5 +1,10 @@
 /** A vocabulary indexes the words of each initial on first use, so creating one costs nothing. */
-import { buildInvertedIndex, readWord, type TermReader } from './invertedIndex';
+import {
+  buildInvertedIndex,
+  readWord,
+  type Corpus,
+  type TermReader,
+} from './invertedIndex';
 import { appendValue } from './multimap';
 import { pronounceOptionalConsonants, toSkeleton } from './phoneticKey';
 import { SCORES } from './scores';
@@ -32,16 +37,16 @@ function groupBySkeletonHead(
   return entriesByHead;
 }
 
-/** Finds words by sound. `texts` hold phonetic keys. */
+/** Finds words by sound. `corpus` holds phonetic keys. */
 export function createPhoneticVocabulary(
-  texts: readonly string[],
+  corpus: Corpus,
   readKey: TermReader = readWord,
 ) {
   const partitions: Record<string, Map<string, Entry[]>> = {};
 
   function loadPartition(initialClass: string) {
     return (partitions[initialClass] ??= groupBySkeletonHead(
-      buildInvertedIndex(texts, initialClass, readKey),
+      buildInvertedIndex(corpus, initialClass, readKey),
     ));
   }
 
@@ -68,17 +73,21 @@ export function createPhoneticVocabulary(
 }
 
 /** Finds words by their exact spelling or its prefix. */
-export function createSpellingVocabulary(texts: readonly string[]) {
+export function createSpellingVocabulary(corpus: Corpus) {
   const partitions: Record<string, Map<string, number[]>> = {};
 
+  function loadPartition(initial: string) {
+    return (partitions[initial] ??= buildInvertedIndex(
+      corpus,
+      initial,
+      readWord,
+    ));
+  }
+
   return {
+    loadPartition,
     findMatches(queryWord: string): VocabularyMatch[] {
-      const initial = queryWord.charAt(0);
-      const partition = (partitions[initial] ??= buildInvertedIndex(
-        texts,
-        initial,
-        readWord,
-      ));
+      const partition = loadPartition(queryWord.charAt(0));
       const matches: VocabularyMatch[] = [];
       partition.forEach((recordIndexes, word) => {
         if (word.startsWith(queryWord)) {

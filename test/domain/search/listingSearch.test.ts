@@ -222,6 +222,10 @@ describe('precision', () => {
     expect(findTitles(text, [title])).toEqual([]);
   });
 
+  it('does not join the last word of one title with the first word of the next', () => {
+    expect(findTitles('puranbazar', ['Notun Puran', 'Bazar Ghat'])).toEqual([]);
+  });
+
   const searchSamples = createSearch(
     getSampleListings('2027-01-01').map(
       ({ title, description, categoryId }) => ({
