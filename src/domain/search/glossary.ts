@@ -1,4 +1,3 @@
-import { createCorpus } from './invertedIndex';
 import { toPhoneticKey } from './phoneticKey';
 import { joinWords } from './searchKeys';
 import { tokenizeText } from './tokenize';
@@ -85,9 +84,7 @@ const SYNONYM_GROUPS = [
 const keyGroups = SYNONYM_GROUPS.map(group =>
   tokenizeText(group).map(toPhoneticKey),
 );
-const vocabulary = createPhoneticVocabulary(
-  createCorpus(keyGroups.map(joinWords)),
-);
+const vocabulary = createPhoneticVocabulary(keyGroups.map(joinWords));
 
 /** Returns the phonetic keys of the words that mean the same as the word of `key`. */
 export function findSynonymKeys(key: string): string[] {

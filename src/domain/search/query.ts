@@ -68,7 +68,7 @@ function getVariantKeys(word: string, key: string): string[] {
 /** Expands `text` into every reading that an index looks up. */
 export function parseQuery(text: string): Query {
   const allWords = tokenizeText(text);
-  const words = removeStopWords(allWords);
+  const words = removeStopWords(allWords, 'query');
   const keys = words.map(toPhoneticKey);
   const wordTerms = keys.flatMap((key, index) =>
     createTerms(key, getVariantKeys(words[index]!, key), [index]),

@@ -23,21 +23,31 @@ export function joinWords(words: string[]): string {
 
 const getPhoneticKey = memoize(toPhoneticKey);
 
-function toPhoneticKeys(words: string[]): string[] {
-  return removeStopWords(words).map(getPhoneticKey).filter(Boolean);
+function toPhoneticKeys(
+  words: string[],
+  textKind: 'title' | 'description',
+): string[] {
+  return removeStopWords(words, textKind).map(getPhoneticKey).filter(Boolean);
+}
+
+function getDescriptionKeys(
+  description: string,
+  titleKeys: string[],
+): string[] {
+  const keys = new Set(
+    toPhoneticKeys(tokenizeText(description), 'description'),
+  );
+  return [...keys].filter(key => !titleKeys.includes(key));
 }
 
 export function createSearchKeys(title: string, description = ''): SearchKeys {
   const titleWords = tokenizeText(title);
-  const titleKeys = toPhoneticKeys(titleWords);
-  const descriptionKeys = description
-    ? [...new Set(toPhoneticKeys(tokenizeText(description)))]
-    : [];
+  const titleKeys = toPhoneticKeys(titleWords, 'title');
   return {
     spelling: joinWords(titleWords),
     title: joinWords(titleKeys),
     description: joinWords(
-      descriptionKeys.filter(key => !titleKeys.includes(key)),
+      description ? getDescriptionKeys(description, titleKeys) : [],
     ),
   };
 }

@@ -1,4 +1,4 @@
-import { createCorpus, readWordPair } from './invertedIndex';
+import { readWordPair } from './invertedIndex';
 import { isNumeric, SOUND_CLASSES } from './phoneticKey';
 import type { Query, QueryTerm } from './query';
 import { SCORES } from './scores';
@@ -74,14 +74,14 @@ function removeLooseMatches(
 
 /** Finds the records whose title or description matches each word of a query. */
 export function createTextIndex(records: readonly SearchKeys[]) {
-  const titles = createCorpus(records.map(keys => keys.title));
+  const titles = records.map(keys => keys.title);
   const spellings = createSpellingVocabulary(
-    createCorpus(records.map(keys => keys.spelling)),
+    records.map(keys => keys.spelling),
   );
   const titleWords = createPhoneticVocabulary(titles);
   const titlePairs = createPhoneticVocabulary(titles, readWordPair);
   const descriptionWords = createPhoneticVocabulary(
-    createCorpus(records.map(keys => keys.description)),
+    records.map(keys => keys.description),
   );
 
   function scoreSpelling(word: string): WordScores {

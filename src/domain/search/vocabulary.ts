@@ -1,10 +1,5 @@
 /** A vocabulary indexes the words of each initial on first use, so creating one costs nothing. */
-import {
-  buildInvertedIndex,
-  readWord,
-  type Corpus,
-  type TermReader,
-} from './invertedIndex';
+import { buildInvertedIndex, readWord, type TermReader } from './invertedIndex';
 import { appendValue } from './multimap';
 import { pronounceOptionalConsonants, toSkeleton } from './phoneticKey';
 import { SCORES } from './scores';
@@ -37,16 +32,16 @@ function groupBySkeletonHead(
   return entriesByHead;
 }
 
-/** Finds words by sound. `corpus` holds phonetic keys. */
+/** Finds words by sound. `texts` hold phonetic keys. */
 export function createPhoneticVocabulary(
-  corpus: Corpus,
+  texts: readonly string[],
   readKey: TermReader = readWord,
 ) {
   const partitions: Record<string, Map<string, Entry[]>> = {};
 
   function loadPartition(initialClass: string) {
     return (partitions[initialClass] ??= groupBySkeletonHead(
-      buildInvertedIndex(corpus, initialClass, readKey),
+      buildInvertedIndex(texts, initialClass, readKey),
     ));
   }
 
@@ -73,12 +68,12 @@ export function createPhoneticVocabulary(
 }
 
 /** Finds words by their exact spelling or its prefix. */
-export function createSpellingVocabulary(corpus: Corpus) {
+export function createSpellingVocabulary(texts: readonly string[]) {
   const partitions: Record<string, Map<string, number[]>> = {};
 
   function loadPartition(initial: string) {
     return (partitions[initial] ??= buildInvertedIndex(
-      corpus,
+      texts,
       initial,
       readWord,
     ));
