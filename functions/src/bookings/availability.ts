@@ -75,35 +75,15 @@ function getHeldResource(booking: Booking): BookingResource | null {
   return kind === 'doctor' && listingId ? { listingId } : null;
 }
 
-/** Returns the holds on the booking's service date, or null when its kind has no inventory. */
-export async function readHolds(
-  transaction: Transaction,
-  booking: Booking,
-): Promise<Hold[] | null> {
-  const resource = getHeldResource(booking);
-  if (!resource) {
-    return null;
-  }
-  const snapshot = await transaction.get(
-    getAvailabilityReference(resource, booking.serviceDate),
-  );
-  return toRecord<Availability>(snapshot)?.holds ?? [];
-}
-
 /**
  * Makes `holds` agree with the status of `booking`. It also drops released
  * holds, so that a concurrent acceptance with an earlier clock finds its hold gone.
  */
-export function writeHolds(
-  transaction: Transaction,
+function applyBookingToHolds(
   holds: Hold[],
   booking: Booking,
   now: number,
-): void {
-  const resource = getHeldResource(booking);
-  if (!resource) {
-    return;
-  }
+): Hold[] {
   const newHolds = holds.filter(
     hold => hold.bookingId !== booking.id && isHoldActive(hold, now),
   );
@@ -118,7 +98,69 @@ export function writeHolds(
           : booking.completesAt,
     });
   }
-  writeAvailability(transaction, resource, booking.serviceDate, {
-    holds: newHolds,
-  });
+  return newHolds;
+}
+
+/** Adds the hold of a new `booking` to `holds`, which the transaction has read. */
+export function addHold(
+  transaction: Transaction,
+  holds: Hold[],
+  booking: Booking,
+  now: number,
+): void {
+  const resource = getHeldResource(booking);
+  if (resource) {
+    writeAvailability(transaction, resource, booking.serviceDate, {
+      holds: applyBookingToHolds(holds, booking, now),
+    });
+  }
+}
+
+/** Groups `bookings` by availability document, and omits the kinds that have no inventory. */
+function groupByAvailability(bookings: Booking[]) {
+  const groups = new Map<
+    string,
+    { resource: BookingResource; date: IsoDate; bookings: Booking[] }
+  >();
+  for (const booking of bookings) {
+    const resource = getHeldResource(booking);
+    if (resource) {
+      const date = booking.serviceDate;
+      const id = getAvailabilityId(resource, date);
+      const group = groups.get(id) ?? { resource, date, bookings: [] };
+      group.bookings.push(booking);
+      groups.set(id, group);
+    }
+  }
+  return [...groups.values()];
+}
+
+/**
+ * Makes the stored holds agree with the new status of each of `bookings`. It reads
+ * and then writes, so call it after the transaction's other reads and before its other writes.
+ */
+export async function updateHolds(
+  transaction: Transaction,
+  bookings: Booking[],
+  now: number,
+): Promise<void> {
+  const groups = await Promise.all(
+    groupByAvailability(bookings).map(async group => ({
+      ...group,
+      snapshot: await transaction.get(
+        getAvailabilityReference(group.resource, group.date),
+      ),
+    })),
+  );
+  for (const group of groups) {
+    let holds = toRecord<Availability>(group.snapshot)?.holds ?? [];
+    for (const booking of group.bookings) {
+      const hasHold = holds.some(hold => hold.bookingId === booking.id);
+      if (booking.status === 'accepted' && !hasHold) {
+        throw new AppError('bookings.expired', 'the hold has been released');
+      }
+      holds = applyBookingToHolds(holds, booking, now);
+    }
+    writeAvailability(transaction, group.resource, group.date, { holds });
+  }
 }

@@ -11,17 +11,19 @@ import {
 } from '../../../src/domain/bookings/status';
 import type { Departure } from '../../../src/domain/schedules/schedule';
 import { readUser } from '../core/access';
-import { deleteDocuments, requireRecord, toRecords } from '../core/documents';
-import { deleteNotificationsAbout } from '../notifications/records';
+import { splitIntoChunks } from '../core/chunks';
+import { deleteDocuments, toRecords } from '../core/documents';
 import { availabilityCollection } from './availability';
-import { notifyOtherParty } from './notifications';
+import { deleteStatusNotifications, notifyOtherParty } from './notifications';
 import {
   bookingCollection,
+  BOOKINGS_PER_TRANSACTION,
   getTicketProvider,
   queryActiveBookings,
+  readBookings,
   runBookingTransaction,
 } from './records';
-import { transitionBooking } from './transition';
+import { transitionBookings } from './transition';
 
 /** A person's own words, or a code that each reader sees translated. */
 export type CancellationReason =
@@ -54,7 +56,7 @@ export function readDepartureBookings(
 
 /**
  * Cancels those of `bookings` that are still active and tells the other party.
- * Each has its own transaction, so call this outside any other.
+ * It runs its own transactions, so call this outside any other.
  */
 export async function cancelBookings(
   bookings: Pick<Booking, 'id'>[],
@@ -62,13 +64,12 @@ export async function cancelBookings(
   now: number,
   cancelledBy: BookingParty = 'provider',
 ): Promise<void> {
-  for (const { id } of bookings) {
-    await transitionBooking(id, now, booking =>
-      isBookingActive(booking, now)
-        ? { status: 'cancelled', cancelledBy, ...reason }
-        : null,
-    );
-  }
+  const bookingIds = bookings.map(({ id }) => id);
+  await transitionBookings(bookingIds, now, booking =>
+    isBookingActive(booking, now)
+      ? { status: 'cancelled', cancelledBy, ...reason }
+      : null,
+  );
 }
 
 /** Cancels a deleted listing's future bookings and deletes its availability. Idempotent. */
@@ -100,20 +101,24 @@ export async function reassignDepartureBookings(
     managerId ? await readUser(managerId) : null,
     departure.counterPhone,
   );
-  const bookings = toRecords<Booking>(
+  const bookingIds = toRecords<Booking>(
     await queryActiveBookings({ departureId: departure.id }).get(),
-  ).filter(({ providerId }) => providerId !== provider.providerId);
+  )
+    .filter(({ providerId }) => providerId !== provider.providerId)
+    .map(({ id }) => id);
 
-  for (const { id, status } of bookings) {
-    if (status === 'pending') {
-      await deleteNotificationsAbout(id);
-    }
+  for (const ids of splitIntoChunks(bookingIds, BOOKINGS_PER_TRANSACTION)) {
     await runBookingTransaction(async transaction => {
-      const reference = bookingCollection.doc(id);
-      const booking = requireRecord<Booking>(await transaction.get(reference));
-      transaction.update(reference, provider);
-      if (getCurrentStatus(booking, now) === 'pending') {
-        notifyOtherParty(transaction, { ...booking, ...provider }, now);
+      const bookings = await readBookings(transaction, ids);
+      deleteStatusNotifications(
+        transaction,
+        bookings.filter(({ status }) => status === 'pending'),
+      );
+      for (const booking of bookings) {
+        transaction.update(bookingCollection.doc(booking.id), provider);
+        if (getCurrentStatus(booking, now) === 'pending') {
+          notifyOtherParty(transaction, { ...booking, ...provider }, now);
+        }
       }
     });
   }

@@ -8,7 +8,7 @@ import type { UserWithPhone } from '../core/access';
 import { toRecord } from '../core/documents';
 import { createScopedId } from '../core/hashes';
 import { consumeQuota, type Quota } from '../core/quotas';
-import { writeHolds } from './availability';
+import { addHold } from './availability';
 import { notifyOtherParty } from './notifications';
 import { bookingCollection, runBookingTransaction } from './records';
 
@@ -131,7 +131,7 @@ export async function createBooking(
       updatedAt: now,
     };
     transaction.create(reference, toDocumentData(booking));
-    writeHolds(transaction, availability?.holds ?? [], booking, now);
+    addHold(transaction, availability?.holds ?? [], booking, now);
     notifyOtherParty(transaction, booking, now);
   });
   return { bookingId: reference.id };

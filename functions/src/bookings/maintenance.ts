@@ -2,7 +2,7 @@ import type { BookingStatus } from '../../../src/domain/bookings/booking';
 import { getCurrentStatus } from '../../../src/domain/bookings/status';
 import { readPages } from '../core/documents';
 import { bookingCollection } from './records';
-import { transitionBooking } from './transition';
+import { transitionBookings } from './transition';
 
 /** Stores the current status of each booking whose `deadlineField` has passed in `storedStatus`. */
 async function storeCurrentStatuses(
@@ -14,12 +14,11 @@ async function storeCurrentStatuses(
     .where('status', '==', storedStatus)
     .where(deadlineField, '<=', new Date(now));
   for await (const page of readPages(query)) {
-    for (const { id } of page) {
-      await transitionBooking(id, now, booking => {
-        const status = getCurrentStatus(booking, now);
-        return status === booking.status ? null : { status };
-      });
-    }
+    const bookingIds = page.map(({ id }) => id);
+    await transitionBookings(bookingIds, now, booking => {
+      const status = getCurrentStatus(booking, now);
+      return status === booking.status ? null : { status };
+    });
   }
 }
 

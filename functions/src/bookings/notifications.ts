@@ -1,13 +1,15 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import {
   MODERATORS_PROVIDER_ID,
   type Booking,
 } from '../../../src/domain/bookings/booking';
 import { getSmsDueAt } from '../../../src/domain/bookings/notificationTimes';
-import type { NotificationType } from '../../../src/domain/notifications/notification';
+import { db } from '../core/admin';
 import type { DocumentWriter } from '../core/documents';
 import {
   addNotification,
-  notificationCollection,
+  getNotificationReference,
+  type NotificationInput,
 } from '../notifications/records';
 
 const TYPES_BY_STATUS = {
@@ -19,47 +21,67 @@ const TYPES_BY_STATUS = {
   completed: null,
 } as const;
 
-/** Tells the party that did not cause the booking's status. Moderators see a badge instead. */
-export function notifyOtherParty(
-  writer: DocumentWriter,
-  booking: Booking,
-  now: number,
-): void {
+/** Identifies the notification to the party that did not cause the booking's status. Moderators see a badge instead. */
+function getNotificationKey(booking: Booking): NotificationInput | null {
   const type = TYPES_BY_STATUS[booking.status];
   const recipientId =
     booking.status === 'pending' || booking.cancelledBy === 'requester'
       ? booking.providerId
       : booking.requesterId;
-  if (!type || !recipientId || recipientId === MODERATORS_PROVIDER_ID) {
+  return type && recipientId && recipientId !== MODERATORS_PROVIDER_ID
+    ? { recipientId, type, subjectId: booking.id }
+    : null;
+}
+
+function getNotificationReferences(bookings: Booking[]) {
+  return bookings
+    .flatMap(booking => getNotificationKey(booking) ?? [])
+    .map(getNotificationReference);
+}
+
+export function notifyOtherParty(
+  writer: DocumentWriter,
+  booking: Booking,
+  now: number,
+): void {
+  const key = getNotificationKey(booking);
+  if (!key) {
     return;
   }
   addNotification(
     writer,
     {
-      recipientId,
-      type,
-      subjectId: booking.id,
+      ...key,
       subjectTitle: booking.title,
       subjectTitleEn: booking.titleEn,
       eventAt: booking.startAt,
-      smsDueAt: getSmsDueAt(type, booking.startAt, now),
+      smsDueAt: getSmsDueAt(key.type, booking.startAt, now),
     },
     now,
   );
 }
 
-/** Cancels each unsent SMS about a status that `booking` has left. */
-export async function cancelOutdatedSms(booking: Booking): Promise<void> {
-  const outdatedTypes: NotificationType[] =
-    booking.status === 'accepted'
-      ? ['bookingRequested']
-      : ['bookingRequested', 'bookingAccepted'];
-  const notifications = await notificationCollection
-    .where('subjectId', '==', booking.id)
-    .where('type', 'in', outdatedTypes)
-    .get();
+/** Deletes what `notifyOtherParty` added for each of `bookings`. */
+export function deleteStatusNotifications(
+  transaction: Transaction,
+  bookings: Booking[],
+): void {
+  getNotificationReferences(bookings).forEach(reference =>
+    transaction.delete(reference),
+  );
+}
+
+/** Cancels the unsent SMS about the status that each of `previousBookings` had before a transition. */
+export async function cancelOutdatedSms(
+  previousBookings: Booking[],
+): Promise<void> {
+  const references = getNotificationReferences(previousBookings);
+  if (references.length === 0) {
+    return;
+  }
+  const notifications = await db.getAll(...references);
   await Promise.all(
-    notifications.docs
+    notifications
       .filter(notification => notification.get('smsDueAt'))
       .map(({ ref }) => ref.update({ smsDueAt: null })),
   );

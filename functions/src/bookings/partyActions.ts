@@ -22,7 +22,7 @@ import {
 import { AppError } from '../../../src/domain/callables/AppError';
 import { addAuditEntry } from '../core/audit';
 import { defineCallable } from '../core/callable';
-import { transitionBooking, type Transition } from './transition';
+import { transitionBookings, type Transition } from './transition';
 
 function createReferenceCode(): string {
   return Array.from({ length: REFERENCE_CODE_LENGTH }, () =>
@@ -37,8 +37,8 @@ async function runPartyAction(
   { caller, now }: { caller: User; now: number },
   getTransition: (booking: Booking, party: BookingParty) => Transition | null,
 ): Promise<null> {
-  await transitionBooking(
-    bookingId,
+  await transitionBookings(
+    [bookingId],
     now,
     booking => {
       const party = getBookingParty(booking, caller);

@@ -1,11 +1,15 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Booking } from '../../../src/domain/bookings/booking';
-import { AppError } from '../../../src/domain/callables/AppError';
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
-import { requireRecord } from '../core/documents';
-import { readHolds, writeHolds } from './availability';
+import { splitIntoChunks } from '../core/chunks';
+import { updateHolds } from './availability';
 import { cancelOutdatedSms, notifyOtherParty } from './notifications';
-import { bookingCollection, runBookingTransaction } from './records';
+import {
+  bookingCollection,
+  BOOKINGS_PER_TRANSACTION,
+  readBookings,
+  runBookingTransaction,
+} from './records';
 
 export type Transition = Pick<Booking, 'status'> &
   Partial<
@@ -13,39 +17,40 @@ export type Transition = Pick<Booking, 'status'> &
   >;
 
 /**
- * Changes a booking's status, its hold and its notification in one transaction.
- * `getTransition` receives the stored booking and returns null to leave it unchanged.
+ * Changes each booking's status, its hold and its notification atomically.
+ * `getTransition` receives a stored booking and returns null to leave it unchanged.
  */
-export async function transitionBooking(
-  bookingId: string,
+export async function transitionBookings(
+  bookingIds: string[],
   now: number,
   getTransition: (booking: Booking) => Transition | null,
   beforeCommit?: (transaction: Transaction, booking: Booking) => void,
 ): Promise<void> {
-  const reference = bookingCollection.doc(bookingId);
-  const changedBooking = await runBookingTransaction(async transaction => {
-    const storedBooking = requireRecord<Booking>(
-      await transaction.get(reference),
-    );
-    const transition = getTransition(storedBooking);
-    if (!transition) {
-      return null;
+  /** Returns the previous state of each booking that changes. */
+  async function applyTransitions(transaction: Transaction, ids: string[]) {
+    const changes = (await readBookings(transaction, ids)).flatMap(previous => {
+      const transition = getTransition(previous);
+      return transition
+        ? { previous, next: { ...previous, ...transition, updatedAt: now } }
+        : [];
+    });
+    const bookings = changes.map(({ next }) => next);
+    await updateHolds(transaction, bookings, now);
+    for (const booking of bookings) {
+      transaction.set(
+        bookingCollection.doc(booking.id),
+        toDocumentData(booking),
+      );
+      notifyOtherParty(transaction, booking, now);
+      beforeCommit?.(transaction, booking);
     }
-    const holds = await readHolds(transaction, storedBooking);
-    const isHoldReleased = holds?.every(hold => hold.bookingId !== bookingId);
-    if (transition.status === 'accepted' && isHoldReleased) {
-      throw new AppError('bookings.expired', 'the hold has been released');
-    }
+    return changes.map(({ previous }) => previous);
+  }
 
-    const changes = { ...transition, updatedAt: now };
-    const booking = { ...storedBooking, ...changes };
-    transaction.update(reference, toDocumentData(changes));
-    writeHolds(transaction, holds ?? [], booking, now);
-    notifyOtherParty(transaction, booking, now);
-    beforeCommit?.(transaction, booking);
-    return booking;
-  });
-  if (changedBooking) {
-    await cancelOutdatedSms(changedBooking);
+  for (const ids of splitIntoChunks(bookingIds, BOOKINGS_PER_TRANSACTION)) {
+    const previousBookings = await runBookingTransaction(transaction =>
+      applyTransitions(transaction, ids),
+    );
+    await cancelOutdatedSms(previousBookings);
   }
 }

@@ -10,6 +10,7 @@ import {
 } from '../../../src/domain/matrimony/memberFilter';
 import type { MatrimonyProfile } from '../../../src/domain/matrimony/profile';
 import { defineCallable } from '../core/callable';
+import { splitIntoChunks } from '../core/chunks';
 import { readResultPage } from '../core/paging';
 import { MEMBER_PAGE_SIZE, readAsMember, toVisibleMembers } from './members';
 import { findProfileByPublicId, profileCollection } from './records';
@@ -33,13 +34,9 @@ function createProfileQueries({
     { length: maxAge - minAge + 1 },
     (_, index) => minAge + index,
   );
-  const queries: Query[] = [];
-  while (ages.length > 0) {
-    queries.push(
-      query.where('age', 'in', ages.splice(0, MAX_DISJUNCTION_COUNT)),
-    );
-  }
-  return queries;
+  return splitIntoChunks(ages, MAX_DISJUNCTION_COUNT).map(chunk =>
+    query.where('age', 'in', chunk),
+  );
 }
 
 export const browseMembers = defineCallable(

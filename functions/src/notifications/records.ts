@@ -20,18 +20,25 @@ export type NotificationInput = Pick<
     >
   >;
 
+export function getNotificationReference({
+  recipientId,
+  type,
+  subjectId,
+}: NotificationInput) {
+  return notificationCollection.doc(
+    createScopedId(recipientId, `${type}:${subjectId}`),
+  );
+}
+
 /** Replaces the recipient's earlier notification of the same type and subject. */
 export function addNotification(
   writer: DocumentWriter,
   input: NotificationInput,
   now: number,
 ): void {
-  const id = createScopedId(
-    input.recipientId,
-    `${input.type}:${input.subjectId}`,
-  );
+  const reference = getNotificationReference(input);
   const notification: Notification = {
-    id,
+    id: reference.id,
     subjectTitle: '',
     eventAt: null,
     smsDueAt: null,
@@ -40,7 +47,7 @@ export function addNotification(
     ...input,
   };
   writer.set(
-    notificationCollection.doc(id),
+    reference,
     toDocumentData({ ...notification, expiresAt: now + RETENTION_MS }),
     {},
   );
