@@ -20,18 +20,41 @@ interface StoredAuditEntry {
   createdAt: number;
 }
 
-async function readName(documentPath: string | null): Promise<string | null> {
-  const data = documentPath && (await db.doc(documentPath).get()).data();
-  return data ? getRecordName(data) : null;
+const getModeratorPath = ({ moderatorId }: StoredAuditEntry) =>
+  moderatorId && `users/${moderatorId}`;
+
+/** Reads each distinct document once, and maps its path to its name. */
+async function readNames(
+  documentPaths: (string | null)[],
+): Promise<Map<string | null, string | null>> {
+  const snapshots = await Promise.all(
+    [...new Set(documentPaths)]
+      .filter(path => path !== null)
+      .map(path => db.doc(path).get()),
+  );
+  return new Map(
+    snapshots.map(snapshot => [
+      snapshot.ref.path,
+      getRecordName(snapshot.data() ?? {}),
+    ]),
+  );
 }
 
 /** Names are looked up on each read, so that the log itself holds no personal name. */
-async function toHistoryEntry(entry: StoredAuditEntry): Promise<HistoryEntry> {
-  const [moderatorName, targetName] = await Promise.all([
-    readName(entry.moderatorId && `users/${entry.moderatorId}`),
-    entry.targetName ?? readName(entry.targetPath),
+async function toHistoryEntries(
+  entries: StoredAuditEntry[],
+): Promise<HistoryEntry[]> {
+  const names = await readNames([
+    ...entries.map(getModeratorPath),
+    ...entries
+      .filter(entry => !entry.targetName)
+      .map(entry => entry.targetPath),
   ]);
-  return { ...entry, moderatorName, targetName };
+  return entries.map(entry => ({
+    ...entry,
+    moderatorName: names.get(getModeratorPath(entry)) ?? null,
+    targetName: entry.targetName ?? names.get(entry.targetPath) ?? null,
+  }));
 }
 
 export const listModerationHistory = defineCallable(
@@ -47,6 +70,6 @@ export const listModerationHistory = defineCallable(
         cursor,
       },
     );
-    return { items: await Promise.all(items.map(toHistoryEntry)), nextCursor };
+    return { items: await toHistoryEntries(items), nextCursor };
   },
 );

@@ -25,11 +25,21 @@ function pauseIfReported(listingId: string, now: number): Promise<void> {
 export async function reconcileOpenReports(now: number): Promise<void> {
   const { docs } = await openReports.select('listingId').get();
   const groups = groupReports(docs, report => report.get('listingId'));
-  for (const { subjectId: listingId, reports } of groups) {
-    const listing = await listingCollection.doc(listingId).get();
-    if (!listing.exists) {
+  if (groups.length === 0) {
+    return;
+  }
+  const listings = await db.getAll(
+    ...groups.map(({ subjectId }) => listingCollection.doc(subjectId)),
+    { fieldMask: ['status'] },
+  );
+  for (const [index, { subjectId: listingId, reports }] of groups.entries()) {
+    const status = listings[index]?.get('status');
+    if (status === undefined) {
       await deleteDocuments(queryOpenReports(listingId));
-    } else if (reports.length >= AUTO_PAUSE_REPORT_COUNT) {
+    } else if (
+      status === 'approved' &&
+      reports.length >= AUTO_PAUSE_REPORT_COUNT
+    ) {
       await pauseIfReported(listingId, now);
     }
   }
