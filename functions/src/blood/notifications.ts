@@ -10,6 +10,9 @@ import { createDonorQueries, readDonorPage } from './donorSearch';
 const MAX_RECIPIENT_COUNT = 50;
 const MAX_SMS_COUNT = 10;
 
+/** Exceeds `MAX_RECIPIENT_COUNT`, so that a few muted donors do not require the second page. */
+const DONOR_PAGE_SIZE = 55;
+
 function getSubjectFields(request: BloodRequest) {
   return {
     subjectId: request.id,
@@ -24,18 +27,18 @@ export async function findRecipients(
   requesterId: string,
   now: number,
 ): Promise<Donor[]> {
-  // The larger page replaces the donors that the filter below removes.
-  const { items } = await readDonorPage(
-    createDonorQueries([bloodGroup], area),
-    { pageSize: 2 * MAX_RECIPIENT_COUNT, cursor: null },
-    now,
-  );
-  return items
-    .filter(
-      ({ user }) =>
-        user.id !== requesterId && !user.mutedTopics.includes('blood'),
-    )
-    .slice(0, MAX_RECIPIENT_COUNT);
+  const queries = createDonorQueries([bloodGroup], area);
+  const readPage = (cursor: string | null) =>
+    readDonorPage(queries, { pageSize: DONOR_PAGE_SIZE, cursor }, now);
+  const isRecipient = ({ user }: Donor) =>
+    user.id !== requesterId && !user.mutedTopics.includes('blood');
+
+  const { items, nextCursor } = await readPage(null);
+  const recipients = items.filter(isRecipient);
+  if (recipients.length < MAX_RECIPIENT_COUNT && nextCursor) {
+    recipients.push(...(await readPage(nextCursor)).items.filter(isRecipient));
+  }
+  return recipients.slice(0, MAX_RECIPIENT_COUNT);
 }
 
 export function notifyRecipients(
