@@ -71,6 +71,19 @@ describe('createBloodRequest', () => {
     });
   });
 
+  it('replaces the nearest donors who have muted the topic with more distant ones', async () => {
+    await seedDonors(
+      Array(55).fill({ area: 'hajiganj', mutedTopics: ['blood'] }),
+    );
+    const distantIds = await seedDonors(Array(5).fill({ area: 'haimchar' }));
+
+    await postBloodRequest(requester, { area: 'hajiganj' });
+
+    expect(getRecipientIds(await readNotifications())).toEqual(
+      distantIds.sort(),
+    );
+  });
+
   describe('with the SMS gateway', () => {
     const inbox = setUpSmsInbox();
 

@@ -1,4 +1,5 @@
 import {
+  cancelBookings,
   cancelListingBookings,
   reassignDepartureBookings,
 } from '../../../functions/src/bookings/cancellation';
@@ -18,6 +19,7 @@ import {
   acceptAs,
   cancelAs,
   declineAs,
+  readAvailableSeatCount,
   readBooking,
   readNotificationOfType,
   requestListingAs,
@@ -200,6 +202,16 @@ describe('a pending request for a slot', () => {
       ).rejects.toMatchObject({ code: 'common.invalidRequest' });
     });
 
+    it('cancels the requester’s unsent SMS about the acceptance', async () => {
+      await acceptAs(provider, bookingId, NOW);
+
+      await cancelAs(provider, bookingId, NOW);
+
+      expect(await readNotificationOfType('bookingAccepted')).toMatchObject({
+        smsDueAt: null,
+      });
+    });
+
     it('for a deleted listing stores a reason code and notifies the requester', async () => {
       await cancelListingBookings('doctor', NOW);
 
@@ -370,5 +382,32 @@ describe('a pending ticket of a departure without an assigned account', () => {
     expect(await readNotificationOfType('bookingRequested')).toMatchObject({
       recipientId: provider.id,
     });
+  });
+
+  it('deletes the earlier account’s notification when it moves again', async () => {
+    const successor = await createTestUser();
+    await reassignDepartureBookings(departure, provider.id, NOW);
+
+    await reassignDepartureBookings(departure, successor.id, NOW);
+
+    expect(await readRecords('notifications')).toMatchObject([
+      { recipientId: successor.id },
+    ]);
+  });
+
+  it('frees the seats of every date when it is cancelled with other tickets', async () => {
+    const bookings = [{ id: bookingId }];
+    for (const serviceDate of [FRIDAY, SUNDAY]) {
+      const trip = { departureId: departure.id, serviceDate };
+      bookings.push({ id: await requestTicketAs(provider, trip, NOW) });
+    }
+
+    await cancelBookings(bookings, { reason: 'Storm warning' }, NOW);
+
+    for (const serviceDate of [FRIDAY, SUNDAY]) {
+      expect(await readAvailableSeatCount(departure, serviceDate, NOW)).toBe(
+        departure.seatsTotal,
+      );
+    }
   });
 });
