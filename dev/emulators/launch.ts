@@ -48,8 +48,10 @@ function buildFunctions(): void {
   );
 }
 
-/** Builds the functions and starts the Auth, Firestore and Functions emulators. */
-export async function launchEmulators(): Promise<void> {
+/** Builds the functions and starts the emulators in `emulatorNames`. */
+export async function launchEmulators(
+  emulatorNames = ['auth', 'firestore', 'functions'],
+): Promise<void> {
   assertInstalled('java', 'Java 17 or later');
   assertInstalled('firebase', 'the Firebase CLI');
   const { smsGateway, metro, preview, ...emulatorPorts } = ports;
@@ -63,7 +65,7 @@ export async function launchEmulators(): Promise<void> {
     command: 'firebase',
     args: [
       'emulators:start',
-      '--only=auth,firestore,functions',
+      `--only=${emulatorNames.join(',')}`,
       `--project=${EMULATOR_PROJECT_ID}`,
       `--config=${writeEmulatorConfig()}`,
     ],

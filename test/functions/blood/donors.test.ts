@@ -1,3 +1,4 @@
+import { measureFirestoreUsage } from '../../../dev/bench/server/firestoreUsage';
 import { getDonorPhone } from '../../../functions/src/blood/donors';
 import { searchDonors } from '../../../functions/src/blood/donorSearch';
 import { BLOOD_GROUPS } from '../../../src/domain/blood/bloodGroups';
@@ -8,7 +9,6 @@ import { getDonationTime, seedDonors } from '../../fixtures/blood';
 import { callAs } from '../../fixtures/callables';
 import { writeRecord } from '../../fixtures/documents';
 import { createTestUser } from '../../fixtures/users';
-import { countDocumentReads } from '../../support/countDocumentReads';
 
 const now = Date.now();
 
@@ -126,7 +126,7 @@ describe('searchDonors', () => {
     const { nextCursor } = await readPage(filter);
 
     for (const cursor of [null, nextCursor]) {
-      const { result, readCount } = await countDocumentReads(() =>
+      const { result, readCount } = await measureFirestoreUsage(() =>
         readPage({ ...filter, cursor }),
       );
 

@@ -1,3 +1,4 @@
+import { measureFirestoreUsage } from '../../../dev/bench/server/firestoreUsage';
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
@@ -27,7 +28,6 @@ import {
 } from '../../fixtures/matrimony';
 import { createPhoto } from '../../fixtures/photos';
 import { createTestUser } from '../../fixtures/users';
-import { countDocumentReads } from '../../support/countDocumentReads';
 
 const now = Date.now();
 const brideFilter = { ...EMPTY_FILTER, gender: 'female' } as const;
@@ -114,8 +114,8 @@ describe('browseMembers', () => {
         })),
       );
 
-      const firstPage = await countDocumentReads(() => readPage());
-      const filteredPage = await countDocumentReads(() =>
+      const firstPage = await measureFirestoreUsage(() => readPage());
+      const filteredPage = await measureFirestoreUsage(() =>
         readPage({ ageRange, cursor: firstPage.result.nextCursor }),
       );
 
