@@ -60,6 +60,11 @@ export function Chip({
   );
 }
 
+/** Chips that wrap onto further lines. Their touch targets already space the lines. */
+export function ChipGroup({ children }: { children: ReactNode }) {
+  return <View style={styles.group}>{children}</View>;
+}
+
 interface ChipRowProps {
   /** Extends the row over the side padding of its parent. */
   isInsideGutters?: boolean;
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
   tinted: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   row: { flexGrow: 0, flexShrink: 0 },
   overGutters: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '../config/theme';
+import { colors, radii, sizes, spacing } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
+import { fieldStyles } from './form/Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -45,7 +46,7 @@ export function SearchInput({
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
-        style={styles.input}
+        style={fieldStyles.input}
       />
       {value !== '' && (
         <IconButton
@@ -68,14 +69,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.primary },
-  input: {
-    ...typography.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
 });

@@ -71,7 +71,7 @@ const moderatorScenes: Scene[] = [
   { name: 'categories', path: 'moderation/categories' },
   {
     name: 'category-edit',
-    path: `${EDITOR_PATH}?categoryId=plumber`,
+    path: `${EDITOR_PATH}?recordId=plumber`,
   },
   {
     name: 'category-invalid',
@@ -85,7 +85,7 @@ const moderatorScenes: Scene[] = [
   },
   {
     name: 'category-delete',
-    path: `${EDITOR_PATH}?categoryId=plumber`,
+    path: `${EDITOR_PATH}?recordId=plumber`,
     act: ({ press, t }) => press(t('common.delete')),
   },
 ];

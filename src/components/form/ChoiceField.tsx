@@ -1,7 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../Chip';
-import { Row } from '../Layout';
+import { Chip, ChipGroup } from '../Chip';
 import type { Option } from '../OptionSheet';
 import { Field, type ControlledFieldProps } from './Field';
 
@@ -41,7 +39,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
-      <Row wrap style={styles.choices}>
+      <ChipGroup>
         {options.map(({ value, label, icon }) => {
           const isSelected = selectedValues.includes(value);
           return (
@@ -55,11 +53,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
             />
           );
         })}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { rowGap: 0 },
-});

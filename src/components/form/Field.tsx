@@ -1,7 +1,7 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { colors, radii, sizes, spacing, typography } from '../../config/theme';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../AppText';
 import { InvalidFieldsContext } from './FormScrollView';
@@ -82,6 +82,17 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
+  },
+  /** A `TextInput` whose parent draws the border and the focus ring. */
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   focusedBox: {
     borderWidth: 2,

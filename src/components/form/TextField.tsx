@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, sizes, spacing, typography } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Field, fieldStyles, type ControlledFieldProps } from './Field';
@@ -64,7 +64,7 @@ export function TextField<Values extends FieldValues, Output>({
             field.onBlur();
           }}
           placeholderTextColor={colors.textCaption}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[fieldStyles.input, inputProps.multiline && styles.multiline]}
         />
         {trailing ??
           (!!error && (
@@ -76,16 +76,6 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    ...typography.body,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
   multiline: {
     minHeight: 96,
     paddingVertical: spacing.md,

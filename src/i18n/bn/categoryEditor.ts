@@ -4,7 +4,6 @@ export const categoryEditor: typeof english = {
   add: 'বিভাগ যোগ করুন',
   edit: 'বিভাগ বদলান',
   name: 'নাম',
-  nameEn: 'ইংরেজি নাম',
   parent: 'কোন বিভাগের ভেতরে',
   noParent: 'কোনোটিতে নয়, এটি মূল বিভাগ',
   topLevel: 'মূল বিভাগ',

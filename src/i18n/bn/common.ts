@@ -24,6 +24,7 @@ export const common: typeof english = {
   loading: 'লোড হচ্ছে',
   openSettings: 'সেটিংস',
   optionalLabel: '{{label}} (ঐচ্ছিক)',
+  inEnglish: 'ইংরেজিতে {{label}}',
   noMatches: 'কিছু মেলেনি। অন্য বানানে লিখে দেখুন।',
   area: 'এলাকা',
   allAreas: 'সব এলাকা',

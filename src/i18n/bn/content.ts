@@ -2,7 +2,6 @@ import type { content as english } from '../en/content';
 
 export const content: typeof english = {
   name: 'নাম',
-  inEnglish: 'ইংরেজিতে {{label}}',
   type: 'ধরন',
   pin: 'ম্যাপে অবস্থান',
   places: {

@@ -2,7 +2,6 @@ export const categoryEditor = {
   add: 'Add category',
   edit: 'Edit category',
   name: 'Name',
-  nameEn: 'English name',
   parent: 'Inside',
   noParent: 'None: it is a main category',
   topLevel: 'Main category',

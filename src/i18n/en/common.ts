@@ -22,6 +22,7 @@ export const common = {
   loading: 'Loading',
   openSettings: 'Settings',
   optionalLabel: '{{label}} (optional)',
+  inEnglish: '{{label}} in English',
   noMatches: 'Nothing matches. Try another spelling.',
   area: 'Area',
   allAreas: 'All areas',

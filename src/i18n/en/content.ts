@@ -1,6 +1,5 @@
 export const content = {
   name: 'Name',
-  inEnglish: '{{label}} in English',
   type: 'Type',
   pin: 'Map pin',
   places: {

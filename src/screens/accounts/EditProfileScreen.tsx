@@ -1,20 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { FormProvider } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { FormScrollView } from '../../components/form/FormScrollView';
-import { ErrorNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { profileSchema, type Profile } from '../../domain/accounts/forms';
 import type { User } from '../../domain/accounts/user';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useFormatter } from '../../i18n/useFormatter';
 import { updateUser } from '../../services/accounts';
-import { AccountGate } from '../common/AccountGate';
-import { OfflineBanner } from '../common/OfflineBanner';
+import { ScreenGate } from '../common/AccountGate';
+import { FormScreen } from '../common/FormScreen';
 import { ProfileFields } from './ProfileFields';
 import { useCloseWhenDone } from './useCloseWhenDone';
 
@@ -22,7 +17,6 @@ function ProfileForm({ user }: { user: User }) {
   const { t } = useFormatter();
   const { clients } = useRuntime();
   const { showToast } = useDialogs();
-  const isOnline = useIsOnline();
   const form = useSchemaForm(profileSchema, {
     name: user.name,
     area: user.area,
@@ -35,30 +29,26 @@ function ProfileForm({ user }: { user: User }) {
   useCloseWhenDone(update.isSuccess);
 
   return (
-    <FormProvider {...form}>
-      <FormScrollView submitCount={form.formState.submitCount}>
+    <FormScreen
+      title={t('accounts.menu.editProfile')}
+      offlineReason={t('accounts.offline')}
+      submitLabel={t('common.save')}
+      formState={form.formState}
+      mutation={update}
+      onSubmit={form.handleSubmit(profile => update.mutate(profile))}
+    >
+      <FormProvider {...form}>
         <ProfileFields />
-        <ErrorNotice error={update.error} />
-        <Button
-          label={t('common.save')}
-          isLoading={update.isPending}
-          isDisabled={!isOnline}
-          onPress={form.handleSubmit(profile => update.mutate(profile))}
-        />
-      </FormScrollView>
-    </FormProvider>
+      </FormProvider>
+    </FormScreen>
   );
 }
 
 export function EditProfileScreen() {
   const { t } = useFormatter();
   return (
-    <Screen
-      title={t('accounts.menu.editProfile')}
-      background="card"
-      banner={<OfflineBanner reason={t('accounts.offline')} />}
-    >
-      <AccountGate>{user => <ProfileForm user={user} />}</AccountGate>
-    </Screen>
+    <ScreenGate title={t('accounts.menu.editProfile')}>
+      {user => <ProfileForm user={user} />}
+    </ScreenGate>
   );
 }

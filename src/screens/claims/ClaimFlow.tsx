@@ -7,6 +7,7 @@ import {
 } from '../../domain/claims/contracts';
 import type { Listing } from '../../domain/listings/listing';
 import { useCallableMutation } from '../../hooks/useCallable';
+import { LISTING_QUERY_KEY } from '../../hooks/useListing';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
@@ -26,7 +27,7 @@ export function ClaimFlow({ listing }: { listing: Listing }) {
   const codeRequest = useCallableMutation(requestClaimCodeContract);
   const claim = useCallableMutation(claimListingContract, {
     onSuccess() {
-      const queryKey = ['listing', listingId];
+      const queryKey = [LISTING_QUERY_KEY, listingId];
       queryClient.setQueryData(queryKey, { ...listing, ownerId: uid });
       void queryClient.invalidateQueries({ queryKey });
     },

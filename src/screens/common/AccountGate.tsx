@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
 import { SkeletonList } from '../../components/SkeletonList';
 import type { Role, User } from '../../domain/accounts/user';
 import { useSession } from '../../hooks/useSession';
@@ -52,4 +53,21 @@ export function AccountGate({
     );
   }
   return children(user);
+}
+
+/** An `AccountGate` whose children are a whole screen. `title` heads the signed-out and refused states. */
+export function ScreenGate({
+  title,
+  ...gateProps
+}: AccountGateProps & { title: string }) {
+  const { user } = useSession();
+  const { requiredRole, children } = gateProps;
+  if (user && (!requiredRole || user.role === requiredRole)) {
+    return children(user);
+  }
+  return (
+    <Screen title={title}>
+      <AccountGate {...gateProps} />
+    </Screen>
+  );
 }

@@ -8,8 +8,8 @@ import type {
 } from '../../domain/reference/collections';
 import { useReferenceData } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineBanner } from './OfflineBanner';
+import { useBrowseAction } from './useBrowseAction';
 
 interface CachedRecordProps<Name extends ReferenceCollection> {
   collection: Name;
@@ -27,7 +27,7 @@ export function CachedRecord<Name extends ReferenceCollection>({
   children,
 }: CachedRecordProps<Name>) {
   const { t } = useFormatter();
-  const navigation = useAppNavigation();
+  const browseAction = useBrowseAction();
   const dataset = useReferenceData(collection);
   const record = dataset.data?.find(({ id }) => id === recordId);
   if (record) {
@@ -40,10 +40,7 @@ export function CachedRecord<Name extends ReferenceCollection>({
           <EmptyState
             icon="eye-off"
             title={t('errors.common.notFound')}
-            action={{
-              label: t('services.browse'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
-            }}
+            action={browseAction}
           />
         )}
       </AsyncContent>

@@ -9,35 +9,9 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useFormatter } from '../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../platform/PlatformContext';
-import type { Confirmation } from '../../stores/dialogStore';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 const TOAST_DURATION_MS = 4000;
-
-function ConfirmationSheet({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  onAnswer,
-}: Confirmation & { onAnswer(isConfirmed: boolean): void }) {
-  const { t } = useFormatter();
-  return (
-    <Sheet title={title} onClose={() => onAnswer(false)}>
-      <AppText color="textSecondary">{message}</AppText>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => onAnswer(true)}
-      />
-      <Button
-        label={cancelLabel ?? t('common.notNow')}
-        variant="secondary"
-        onPress={() => onAnswer(false)}
-      />
-    </Sheet>
-  );
-}
 
 function PhoneNumberSheet({
   phone,

@@ -1,21 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AsyncContent } from '../../components/AsyncContent';
+import { AsyncContent, type AsyncState } from '../../components/AsyncContent';
 import { CardList } from '../../components/CardList';
 import { ErrorNotice } from '../../components/Notice';
 import type { PagedState } from '../../hooks/usePagedCallable';
 
-interface PagedCardListProps<Item> {
-  state: PagedState<Item>;
+export interface PagedCardListProps<Item> {
+  state: AsyncState<Item[]> & Partial<PagedState<Item>>;
   renderItem(item: Item): ReactElement;
   /** Stays on screen while the results load or fail, so it can hold their filters. */
   header?: ReactNode;
   empty: ReactElement;
+  errorTitle?: string;
 }
 
-/** The results of `usePagedCallable`, with their loading, error and empty states. */
+/** The results of `usePagedCallable` or `usePagedSubscription`, with their loading, error and empty states. */
 export function PagedCardList<Item extends { id: string }>({
   state,
   empty,
+  errorTitle,
   ...listProps
 }: PagedCardListProps<Item>) {
   const items = state.data ?? [];
@@ -24,9 +26,18 @@ export function PagedCardList<Item extends { id: string }>({
       {...listProps}
       items={items}
       getKey={item => item.id}
-      empty={<AsyncContent state={state}>{() => empty}</AsyncContent>}
+      empty={
+        <AsyncContent state={state} errorTitle={errorTitle}>
+          {() => empty}
+        </AsyncContent>
+      }
       footer={
-        state.data && <ErrorNotice error={state.error} onRetry={state.retry} />
+        state.data && (
+          <ErrorNotice
+            error={state.error}
+            onRetry={state.retry ?? state.refetch}
+          />
+        )
       }
       onRefresh={state.refetch}
       onEndReached={state.loadMore}

@@ -4,7 +4,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { useFormatter } from '../../i18n/useFormatter';
+import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { ConfirmationSheet } from './ConfirmationSheet';
 import { ReasonFields, useReasonForm } from './ReasonFields';
 
 interface ReasonSheetProps {
@@ -21,31 +22,6 @@ interface ReasonSheetProps {
   children?: ReactNode;
 }
 
-function DiscardSheet({
-  onDiscard,
-  onCancel,
-}: {
-  onDiscard(): void;
-  onCancel(): void;
-}) {
-  const { t } = useFormatter();
-  return (
-    <Sheet title={t('common.discard.title')} onClose={onCancel}>
-      <AppText color="textSecondary">{t('common.discard.message')}</AppText>
-      <Button
-        label={t('common.discard.confirm')}
-        variant="danger"
-        onPress={onDiscard}
-      />
-      <Button
-        label={t('common.discard.cancel')}
-        variant="secondary"
-        onPress={onCancel}
-      />
-    </Sheet>
-  );
-}
-
 /** Asks for the reason of a rejection, decline, cancellation or report. */
 export function ReasonSheet({
   title,
@@ -57,6 +33,7 @@ export function ReasonSheet({
   children,
 }: ReasonSheetProps) {
   const { control, handleSubmit, getValues } = useReasonForm();
+  const discardConfirmation = useDiscardConfirmation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const submission = useMutation({
     mutationFn: (reason: string) => onSubmit(reason),
@@ -88,9 +65,11 @@ export function ReasonSheet({
         onPress={handleSubmit(({ reason }) => submission.mutate(reason))}
       />
       {isConfirmingDiscard && (
-        <DiscardSheet
-          onDiscard={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
+        <ConfirmationSheet
+          {...discardConfirmation}
+          onAnswer={isConfirmed =>
+            isConfirmed ? onClose() : setIsConfirmingDiscard(false)
+          }
         />
       )}
     </Sheet>

@@ -1,8 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import { Field, type ControlledFieldProps } from '../../components/form/Field';
-import { Divider, Row } from '../../components/Layout';
+import { Divider } from '../../components/Layout';
 import { WEEKDAYS } from '../../domain/time/dhakaTime';
 import { useFormatter } from '../../i18n/useFormatter';
 
@@ -35,7 +34,7 @@ export function WeekdaysField<Values extends FieldValues, Output>({
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         {WEEKDAY_PRESETS.map(preset => (
           <Chip
             key={preset.name}
@@ -47,9 +46,9 @@ export function WeekdaysField<Values extends FieldValues, Output>({
             onPress={() => field.onChange([...preset.days])}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <Divider />
-      <Row wrap style={styles.chips}>
+      <ChipGroup>
         {WEEKDAYS.map(day => (
           <Chip
             key={day}
@@ -60,11 +59,7 @@ export function WeekdaysField<Values extends FieldValues, Output>({
             onPress={() => toggleDay(day)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

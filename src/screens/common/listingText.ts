@@ -1,7 +1,8 @@
 import { getOpenStatus } from '../../domain/hours/openStatus';
 import { isJobClosed } from '../../domain/listingIndex/filters';
 import type { ListingSummary } from '../../domain/listingIndex/summary';
-import type { Formatter } from '../../i18n/formatter';
+import type { ListingContent } from '../../domain/listings/listing';
+import { joinDetails, type Formatter } from '../../i18n/formatter';
 
 interface Availability {
   label: string;
@@ -93,4 +94,21 @@ export function formatListingPrice(
   return priceBDT === null
     ? formatPriceRange(attrs.payMinBDT, attrs.payMaxBDT, formatter)
     : formatter.formatPrice(priceBDT, priceUnit);
+}
+
+/** Formats a listing's price and a job's pay. */
+export function formatAmounts(
+  content: ListingContent,
+  formatter: Formatter,
+): string {
+  return joinDetails(
+    content.priceBDT !== null &&
+      formatter.formatPrice(content.priceBDT, content.priceUnit),
+    content.kind === 'job' &&
+      formatPriceRange(
+        content.attrs.payMinBDT,
+        content.attrs.payMaxBDT,
+        formatter,
+      ),
+  );
 }

@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import type { EditorParams } from '../editors/createEditorScreen';
 import { AdministrationScreen } from './contacts/AdministrationScreen';
 import { ContactEditorScreen } from './contacts/ContactEditorScreen';
 import { ManageContactsScreen } from './contacts/ManageContactsScreen';
@@ -13,9 +14,6 @@ import { ManagePlacesScreen } from './places/ManagePlacesScreen';
 import { PlaceDetailScreen } from './places/PlaceDetailScreen';
 import { PlaceEditorScreen } from './places/PlaceEditorScreen';
 import { PlacesScreen } from './places/PlacesScreen';
-
-/** Without `recordId`, an editor creates a record. */
-type EditorParams = { recordId?: string } | undefined;
 
 export type ContentParamList = {
   Places: undefined;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
-import { AccountGate } from '../common/AccountGate';
+import { ScreenGate } from '../common/AccountGate';
 
 export function useIsModerator(): boolean {
   return useSession().user?.role === 'moderator';
@@ -15,12 +14,9 @@ interface ModeratorGateProps {
 }
 
 export function ModeratorGate({ title, children }: ModeratorGateProps) {
-  if (useIsModerator()) {
-    return children;
-  }
   return (
-    <Screen title={title}>
-      <AccountGate requiredRole="moderator">{() => null}</AccountGate>
-    </Screen>
+    <ScreenGate title={title} requiredRole="moderator">
+      {() => children}
+    </ScreenGate>
   );
 }

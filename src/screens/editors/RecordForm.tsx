@@ -2,10 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { FormScrollView } from '../../components/form/FormScrollView';
-import { Column } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import type { ReferenceCollection } from '../../domain/reference/collections';
 import {
   referenceContracts,
@@ -18,7 +15,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { invokeCallable } from '../../services/callables';
-import { OfflineBanner } from '../common/OfflineBanner';
+import { FormScreen } from '../common/FormScreen';
 import type { EditTarget } from './RecordLoader';
 
 /** Resolves false when the moderator cancelled a further step, which keeps the form open. */
@@ -51,8 +48,7 @@ export function RecordForm<Input extends FieldValues, Output>({
   const { clients } = useRuntime();
   const { showToast, requestConfirmation } = useDialogs();
   const isOnline = useIsOnline();
-  const { isDirty, submitCount } = form.formState;
-  const { allowExit } = useDiscardGuard(isDirty);
+  const { allowExit } = useDiscardGuard(form.formState.isDirty);
   const contracts: EditorContracts<unknown> =
     referenceContracts[target.collection];
 
@@ -98,36 +94,29 @@ export function RecordForm<Input extends FieldValues, Output>({
   }
 
   return (
-    <Screen
+    <FormScreen
       title={target.title}
-      background="card"
-      banner={<OfflineBanner reason={t('moderation.editor.offline')} />}
-      footer={
-        <Column gap="sm">
-          <ErrorNotice error={saving.error} onRetry={saveRecord} />
-          <ErrorNotice error={deletion.error} />
-          <Button
-            label={t('common.save')}
-            isLoading={saving.isPending}
-            isDisabled={!isOnline || deletion.isPending}
-            onPress={saveRecord}
-          />
-        </Column>
-      }
+      offlineReason={t('moderation.editor.offline')}
+      submitLabel={t('common.save')}
+      formState={form.formState}
+      mutation={{
+        error: saving.error,
+        isPending: saving.isPending || deletion.isPending,
+      }}
+      onSubmit={saveRecord}
     >
-      <FormScrollView submitCount={submitCount}>
-        {children}
-        {target.record && (
-          <Button
-            label={t('common.delete')}
-            icon="trash-outline"
-            variant="dangerLink"
-            isLoading={deletion.isPending}
-            isDisabled={!isOnline || saving.isPending}
-            onPress={deleteRecord}
-          />
-        )}
-      </FormScrollView>
-    </Screen>
+      {children}
+      <ErrorNotice error={deletion.error} />
+      {target.record && (
+        <Button
+          label={t('common.delete')}
+          icon="trash-outline"
+          variant="dangerLink"
+          isLoading={deletion.isPending}
+          isDisabled={!isOnline || saving.isPending}
+          onPress={deleteRecord}
+        />
+      )}
+    </FormScreen>
   );
 }

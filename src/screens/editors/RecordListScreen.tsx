@@ -1,13 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Button, type Action } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
-import { spacing } from '../../config/theme';
 import type {
   ReferenceCollection,
   ReferenceRecord,
@@ -17,6 +14,7 @@ import { useReferenceData } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ModeratorGate } from './ModeratorGate';
+import { SearchToolbar } from './SearchToolbar';
 
 interface RecordListScreenProps<Name extends ReferenceCollection> {
   collection: Name;
@@ -66,9 +64,7 @@ export function RecordListScreen<Name extends ReferenceCollection>({
         title={title}
         toolbar={
           <>
-            <View style={styles.search}>
-              <SearchInput value={query} onChange={setQuery} />
-            </View>
+            <SearchToolbar value={query} onChange={setQuery} />
             {toolbar}
           </>
         }
@@ -91,7 +87,3 @@ export function RecordListScreen<Name extends ReferenceCollection>({
     </ModeratorGate>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
-import { AsyncContent } from '../../components/AsyncContent';
-import { EmptyState } from '../../components/EmptyState';
 import { FactGrid } from '../../components/FactGrid';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { SkeletonCard } from '../../components/SkeletonList';
 import { createListingSummary } from '../../domain/listingIndex/summary';
 import { getListingPermissions } from '../../domain/listings/permissions';
@@ -20,6 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import { ListingBody } from '../common/ListingBody';
 import { getHoursFacts } from '../common/listingFacts';
+import { MissingListingScreen } from '../common/MissingListingScreen';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { BookmarkButton } from './BookmarkButton';
 import { ListingActions } from './ListingActions';
@@ -48,23 +46,7 @@ export function ListingDetailScreen({
   const category = useCategory(summary?.categoryId);
 
   if (!summary || listing === null) {
-    return (
-      <Screen title={t('common.appName')} banner={<OfflineBanner />}>
-        <AsyncContent state={listingQuery}>
-          {() => (
-            <EmptyState
-              icon="eye-off"
-              title={t('listing.unavailable')}
-              message={t('listing.unavailableHint')}
-              action={{
-                label: t('services.browse'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
-              }}
-            />
-          )}
-        </AsyncContent>
-      </Screen>
-    );
+    return <MissingListingScreen state={listingQuery} />;
   }
 
   const permissions = listing && getListingPermissions(listing, user);

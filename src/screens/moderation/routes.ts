@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import type { EditorParams } from '../editors/createEditorScreen';
 import { CategoryEditorScreen } from './categories/CategoryEditorScreen';
 import { ManageCategoriesScreen } from './categories/ManageCategoriesScreen';
 import { ModerationScreen } from './dashboard/ModerationScreen';
@@ -22,7 +23,7 @@ export type ModerationParamList = {
   SuspendedAccounts: undefined;
   ModerationHistory: undefined;
   ManageCategories: undefined;
-  CategoryEditor: { categoryId?: string } | undefined;
+  CategoryEditor: EditorParams;
 };
 
 export const moderationRoutes: FeatureRoutes<ModerationParamList> = {

@@ -1,6 +1,4 @@
-import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useMarkNotificationsSeen } from '../../hooks/useNotifications';
@@ -10,6 +8,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { subscribeToListingsByOwner } from '../../services/posting';
 import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { PagedCardList } from '../common/PagedCardList';
 import { OwnedListingCard } from './OwnedListingCard';
 import { useListingAction } from './useListingAction';
 
@@ -21,30 +20,20 @@ function OwnedListings({ ownerId }: { ownerId: string }) {
   const getButtonProps = useListingAction();
   useMarkNotificationsSeen('listings');
   return (
-    <AsyncContent state={listings} errorTitle={t('posting.loadFailed')}>
-      {items => (
-        <CardList
-          items={items}
-          getKey={listing => listing.id}
-          renderItem={listing => (
-            <OwnedListingCard
-              listing={listing}
-              getButtonProps={getButtonProps}
-            />
-          )}
-          empty={
-            <EmptyState
-              icon="storefront"
-              title={t('posting.mine.empty')}
-              message={t('posting.mine.emptyHint')}
-            />
-          }
-          onRefresh={listings.refetch}
-          onEndReached={listings.loadMore}
-          isLoadingMore={listings.isLoadingMore}
-        />
+    <PagedCardList
+      state={listings}
+      errorTitle={t('posting.loadFailed')}
+      renderItem={listing => (
+        <OwnedListingCard listing={listing} getButtonProps={getButtonProps} />
       )}
-    </AsyncContent>
+      empty={
+        <EmptyState
+          icon="storefront"
+          title={t('posting.mine.empty')}
+          message={t('posting.mine.emptyHint')}
+        />
+      }
+    />
   );
 }
 

@@ -1,14 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { AsyncContent, type AsyncState } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
-import { spacing } from '../../config/theme';
 import {
   hasContent,
   type StoredListing,
@@ -18,41 +13,38 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { subscribeToListingsByOwner } from '../../services/posting';
 import { OfflineBanner } from '../common/OfflineBanner';
+import {
+  PagedCardList,
+  type PagedCardListProps,
+} from '../common/PagedCardList';
 import { ModeratorGate } from '../editors/ModeratorGate';
+import { SearchToolbar } from '../editors/SearchToolbar';
 import { UnclaimedListingCard } from './UnclaimedListingCard';
 import { useListingAction } from './useListingAction';
 import { MAX_RESULT_COUNT, useListingLookup } from './useListingLookup';
 
 const SEARCH_DELAY_MS = 400;
 
-interface ListingListProps {
-  state: AsyncState<StoredListing[]>;
-  header?: ReactNode;
-  empty: ReactElement;
-  onEndReached?(): void;
-  isLoadingMore?: boolean;
-}
+type ListingListProps = Pick<
+  PagedCardListProps<StoredListing>,
+  'state' | 'header' | 'empty'
+>;
 
 function ListingList({ state, ...listProps }: ListingListProps) {
   const { t } = useFormatter();
   const getButtonProps = useListingAction();
   return (
-    <AsyncContent state={state} errorTitle={t('posting.loadFailed')}>
-      {listings => (
-        <CardList
-          {...listProps}
-          items={listings.filter(hasContent)}
-          getKey={listing => listing.id}
-          renderItem={listing => (
-            <UnclaimedListingCard
-              listing={listing}
-              getButtonProps={getButtonProps}
-            />
-          )}
-          onRefresh={state.refetch}
+    <PagedCardList
+      {...listProps}
+      state={{ ...state, data: state.data?.filter(hasContent) }}
+      errorTitle={t('posting.loadFailed')}
+      renderItem={listing => (
+        <UnclaimedListingCard
+          listing={listing}
+          getButtonProps={getButtonProps}
         />
       )}
-    </AsyncContent>
+    />
   );
 }
 
@@ -71,8 +63,6 @@ function NewestListings() {
           message={t('posting.unclaimed.emptyHint')}
         />
       }
-      onEndReached={listings.loadMore}
-      isLoadingMore={listings.isLoadingMore}
     />
   );
 }
@@ -116,13 +106,11 @@ export function UnclaimedListingsScreen({
       <Screen
         title={title}
         toolbar={
-          <View style={styles.search}>
-            <SearchInput
-              value={queryText}
-              onChange={setQueryText}
-              placeholder={t('posting.unclaimed.searchPlaceholder')}
-            />
-          </View>
+          <SearchToolbar
+            value={queryText}
+            onChange={setQueryText}
+            placeholder={t('posting.unclaimed.searchPlaceholder')}
+          />
         }
         banner={<OfflineBanner reason={t('posting.offline')} />}
         footer={
@@ -138,7 +126,3 @@ export function UnclaimedListingsScreen({
     </ModeratorGate>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { LISTING_QUERY_KEY } from '../../hooks/useListing';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Confirmation } from '../../stores/dialogStore';
 
@@ -22,7 +23,7 @@ export function useListingAction() {
     onSuccess: (_result, action) => showToast(action.successMessage),
     onError: showError,
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: ['listing'] });
+      void queryClient.invalidateQueries({ queryKey: [LISTING_QUERY_KEY] });
     },
   });
 

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { findListingIds } from '../../domain/posting/findListingIds';
 import { useListingIndex } from '../../hooks/useDirectory';
+import { LISTING_QUERY_KEY } from '../../hooks/useListing';
 import { useRuntime } from '../../hooks/useRuntime';
 import { fetchListing } from '../../services/listings';
 
@@ -25,7 +26,7 @@ export function useListingLookup(query: string) {
   }
 
   const { data, error, refetch } = useQuery({
-    queryKey: ['listing', { listingIds }],
+    queryKey: [LISTING_QUERY_KEY, { listingIds }],
     queryFn: listingIds ? () => fetchListings(listingIds) : skipToken,
   });
 

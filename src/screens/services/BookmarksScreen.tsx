@@ -5,12 +5,13 @@ import { Screen } from '../../components/Screen';
 import { useListingIndex } from '../../hooks/useDirectory';
 import { usePreference } from '../../hooks/usePreference';
 import { useFormatter } from '../../i18n/useFormatter';
-import type { ScreenProps } from '../../navigation/types';
 import { ListingRow } from '../common/ListingRow';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { useBrowseAction } from '../common/useBrowseAction';
 
-export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>) {
+export function BookmarksScreen() {
   const { t } = useFormatter();
+  const browseAction = useBrowseAction();
   const listingIndex = useListingIndex();
   const [bookmarkIds] = usePreference('bookmarkIds');
   return (
@@ -34,11 +35,7 @@ export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>) {
                 icon="bookmark"
                 title={t('services.noBookmarks')}
                 message={t('services.noBookmarksHint')}
-                action={{
-                  label: t('services.browse'),
-                  onPress: () =>
-                    navigation.popTo('Tabs', { screen: 'Services' }),
-                }}
+                action={browseAction}
               />
             }
           />

@@ -41,7 +41,7 @@ describe('deleting a category', () => {
     await loadStarterCategories();
     const app = await renderApp({
       user: await createModerator(),
-      link: `${EDITOR_LINK}?categoryId=plumber`,
+      link: `${EDITOR_LINK}?recordId=plumber`,
     });
     await app.press('Delete');
     await app.press('Yes, delete');

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { BilingualField } from '../../../components/form/BilingualField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { SelectField } from '../../../components/form/SelectField';
 import { SwitchRow } from '../../../components/form/SwitchField';
@@ -10,12 +11,11 @@ import {
 import { useAreaOptions } from '../../../hooks/useAreaOptions';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { ScreenProps } from '../../../navigation/types';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
 import { PinField } from '../../common/PinField';
+import { createEditorScreen } from '../../editors/createEditorScreen';
 import { RecordForm } from '../../editors/RecordForm';
-import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
-import { BilingualField } from '../BilingualField';
+import type { EditTarget } from '../../editors/RecordLoader';
 import { describeConfirmation } from './describeConfirmation';
 
 function ContactForm({ target }: { target: EditTarget<'emergencyContacts'> }) {
@@ -95,16 +95,8 @@ function ContactForm({ target }: { target: EditTarget<'emergencyContacts'> }) {
   );
 }
 
-export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>) {
-  const { t } = useFormatter();
-  const recordId = route.params?.recordId;
-  return (
-    <RecordLoader
-      collection="emergencyContacts"
-      recordId={recordId}
-      title={t(recordId ? 'content.contacts.edit' : 'content.contacts.add')}
-    >
-      {target => <ContactForm target={target} />}
-    </RecordLoader>
-  );
-}
+export const ContactEditorScreen = createEditorScreen(
+  'emergencyContacts',
+  ContactForm,
+  t => ({ add: t('content.contacts.add'), edit: t('content.contacts.edit') }),
+);

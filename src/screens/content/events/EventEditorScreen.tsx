@@ -1,3 +1,4 @@
+import { BilingualField } from '../../../components/form/BilingualField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { DateField, TimeField } from '../../../components/form/DateTimeFields';
 import { TextField } from '../../../components/form/TextField';
@@ -11,10 +12,9 @@ import {
 } from '../../../domain/time/dhakaTime';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { ScreenProps } from '../../../navigation/types';
+import { createEditorScreen } from '../../editors/createEditorScreen';
 import { RecordForm } from '../../editors/RecordForm';
-import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
-import { BilingualField } from '../BilingualField';
+import type { EditTarget } from '../../editors/RecordLoader';
 
 const eventFormSchema = eventSchema
   .omit({ startsAt: true })
@@ -92,16 +92,7 @@ function EventForm({ target }: { target: EditTarget<'events'> }) {
   );
 }
 
-export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>) {
-  const { t } = useFormatter();
-  const recordId = route.params?.recordId;
-  return (
-    <RecordLoader
-      collection="events"
-      recordId={recordId}
-      title={t(recordId ? 'content.events.edit' : 'content.events.add')}
-    >
-      {target => <EventForm target={target} />}
-    </RecordLoader>
-  );
-}
+export const EventEditorScreen = createEditorScreen('events', EventForm, t => ({
+  add: t('content.events.add'),
+  edit: t('content.events.edit'),
+}));

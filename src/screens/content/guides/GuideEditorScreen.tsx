@@ -1,16 +1,16 @@
 import { useFieldArray } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { BilingualField } from '../../../components/form/BilingualField';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
 import { guideSchema, MAX_STEP_COUNT } from '../../../domain/guides/guide';
 import { useReferenceData } from '../../../hooks/useDirectory';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { ScreenProps } from '../../../navigation/types';
+import { createEditorScreen } from '../../editors/createEditorScreen';
 import { RecordForm } from '../../editors/RecordForm';
-import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
-import { BilingualField } from '../BilingualField';
+import type { EditTarget } from '../../editors/RecordLoader';
 
 const EMPTY_STEP = { text: '', textEn: '' };
 
@@ -101,16 +101,7 @@ function GuideForm({ target }: { target: EditTarget<'guides'> }) {
   );
 }
 
-export function GuideEditorScreen({ route }: ScreenProps<'GuideEditor'>) {
-  const { t } = useFormatter();
-  const recordId = route.params?.recordId;
-  return (
-    <RecordLoader
-      collection="guides"
-      recordId={recordId}
-      title={t(recordId ? 'content.guides.edit' : 'content.guides.add')}
-    >
-      {target => <GuideForm target={target} />}
-    </RecordLoader>
-  );
-}
+export const GuideEditorScreen = createEditorScreen('guides', GuideForm, t => ({
+  add: t('content.guides.add'),
+  edit: t('content.guides.edit'),
+}));

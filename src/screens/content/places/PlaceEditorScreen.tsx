@@ -1,16 +1,16 @@
 import { useState } from 'react';
+import { BilingualField } from '../../../components/form/BilingualField';
 import { SelectField } from '../../../components/form/SelectField';
 import { MAX_PHOTO_COUNT } from '../../../domain/listings/listing';
 import { placeSchema } from '../../../domain/places/place';
 import { useAreaOptions } from '../../../hooks/useAreaOptions';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { ScreenProps } from '../../../navigation/types';
 import { PhotosField } from '../../common/PhotosField';
 import { PinField } from '../../common/PinField';
+import { createEditorScreen } from '../../editors/createEditorScreen';
 import { RecordForm } from '../../editors/RecordForm';
-import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
-import { BilingualField } from '../BilingualField';
+import type { EditTarget } from '../../editors/RecordLoader';
 
 function PlaceForm({ target }: { target: EditTarget<'places'> }) {
   const { t } = useFormatter();
@@ -82,16 +82,7 @@ function PlaceForm({ target }: { target: EditTarget<'places'> }) {
   );
 }
 
-export function PlaceEditorScreen({ route }: ScreenProps<'PlaceEditor'>) {
-  const { t } = useFormatter();
-  const recordId = route.params?.recordId;
-  return (
-    <RecordLoader
-      collection="places"
-      recordId={recordId}
-      title={t(recordId ? 'content.places.edit' : 'content.places.add')}
-    >
-      {target => <PlaceForm target={target} />}
-    </RecordLoader>
-  );
-}
+export const PlaceEditorScreen = createEditorScreen('places', PlaceForm, t => ({
+  add: t('content.places.add'),
+  edit: t('content.places.edit'),
+}));

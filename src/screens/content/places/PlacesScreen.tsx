@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
 import { ClusterMap } from '../../common/ClusterMap';
 import { LastUpdated, OfflineBanner } from '../../common/OfflineBanner';
+import { useBrowseAction } from '../../common/useBrowseAction';
 import { PLACE_APPEARANCE, PlaceCard, PlaceRow } from './PlaceCard';
 
 export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
@@ -23,6 +24,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
   const { MapView } = usePlatformAdapters();
   const dataset = useReferenceData('places');
   const ordering = useOrdering();
+  const browseAction = useBrowseAction();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const openPlace = ({ id }: Place) =>
     navigation.navigate('PlaceDetail', { placeId: id });
@@ -67,10 +69,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
               {...PLACE_APPEARANCE}
               title={t('content.places.empty')}
               message={t('content.places.emptyHint')}
-              action={{
-                label: t('services.browse'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
-              }}
+              action={browseAction}
             />
           }
           onRefresh={dataset.refetch}

@@ -1,4 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
+import { BilingualField } from '../../../components/form/BilingualField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { SelectField } from '../../../components/form/SelectField';
 import { TextField } from '../../../components/form/TextField';
@@ -17,9 +18,9 @@ import {
 } from '../../../hooks/useDirectory';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { ScreenProps } from '../../../navigation/types';
+import { createEditorScreen } from '../../editors/createEditorScreen';
 import { RecordForm } from '../../editors/RecordForm';
-import { RecordLoader, type EditTarget } from '../../editors/RecordLoader';
+import type { EditTarget } from '../../editors/RecordLoader';
 import { IconPicker } from './IconPicker';
 
 function CategoryForm({ target }: { target: EditTarget<'categories'> }) {
@@ -49,16 +50,11 @@ function CategoryForm({ target }: { target: EditTarget<'categories'> }) {
       form={form}
       deleteMessage={t('moderation.categories.deleteMessage')}
     >
-      <TextField
+      <BilingualField
         control={control}
         name="name"
+        englishName="nameEn"
         label={t('moderation.categories.name')}
-      />
-      <TextField
-        control={control}
-        name="nameEn"
-        label={t('moderation.categories.nameEn')}
-        isOptional
       />
       <SelectField
         control={control}
@@ -112,18 +108,11 @@ function CategoryForm({ target }: { target: EditTarget<'categories'> }) {
   );
 }
 
-export function CategoryEditorScreen({ route }: ScreenProps<'CategoryEditor'>) {
-  const { t } = useFormatter();
-  const categoryId = route.params?.categoryId;
-  return (
-    <RecordLoader
-      collection="categories"
-      recordId={categoryId}
-      title={t(
-        categoryId ? 'moderation.categories.edit' : 'moderation.categories.add',
-      )}
-    >
-      {target => <CategoryForm target={target} />}
-    </RecordLoader>
-  );
-}
+export const CategoryEditorScreen = createEditorScreen(
+  'categories',
+  CategoryForm,
+  t => ({
+    add: t('moderation.categories.add'),
+    edit: t('moderation.categories.edit'),
+  }),
+);

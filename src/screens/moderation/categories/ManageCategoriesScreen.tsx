@@ -34,7 +34,7 @@ function CategoryRow({ category }: { category: Category }) {
           t('moderation.categories.sortValue', { sort: category.sort }),
         )}
         onPress={() =>
-          navigation.navigate('CategoryEditor', { categoryId: category.id })
+          navigation.navigate('CategoryEditor', { recordId: category.id })
         }
       />
     </View>

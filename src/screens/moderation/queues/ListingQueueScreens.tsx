@@ -28,7 +28,6 @@ function ListingQueueScreen({
     <ModeratorScreen title={t(`moderation.${status}.title`)}>
       <QueueList
         state={listings}
-        getKey={listing => listing.id}
         renderItem={listing => <ListingReviewCard listing={listing} />}
         empty={t(`moderation.${status}.empty`, { returnObjects: true })}
       />

@@ -1,40 +1,28 @@
-import { Fragment, type ReactElement } from 'react';
-import {
-  AsyncContent,
-  type AsyncState,
-} from '../../../components/AsyncContent';
-import { CardList } from '../../../components/CardList';
+import { Fragment } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
+import {
+  PagedCardList,
+  type PagedCardListProps,
+} from '../../common/PagedCardList';
 
-interface QueueListProps<Item> {
-  state: AsyncState<Item[]> & { loadMore(): void; isLoadingMore: boolean };
-  getKey(item: Item): string;
-  renderItem(item: Item): ReactElement;
+interface QueueListProps<Item> extends Pick<
+  PagedCardListProps<Item>,
+  'state' | 'renderItem'
+> {
   empty: { title: string; message: string };
 }
 
 /** A live, paged list of work. Rows are keyed, so that an open sheet never passes to another item. */
-export function QueueList<Item>({
+export function QueueList<Item extends { id: string }>({
   state,
-  getKey,
   renderItem,
   empty,
 }: QueueListProps<Item>) {
   return (
-    <AsyncContent state={state}>
-      {items => (
-        <CardList
-          items={items}
-          getKey={getKey}
-          renderItem={item => (
-            <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>
-          )}
-          empty={<EmptyState {...empty} icon="checkmark-done" tone="green" />}
-          onRefresh={state.refetch}
-          onEndReached={state.loadMore}
-          isLoadingMore={state.isLoadingMore}
-        />
-      )}
-    </AsyncContent>
+    <PagedCardList
+      state={state}
+      renderItem={item => <Fragment key={item.id}>{renderItem(item)}</Fragment>}
+      empty={<EmptyState {...empty} icon="checkmark-done" tone="green" />}
+    />
   );
 }

@@ -57,11 +57,14 @@ export function ReportedListings() {
   const { t } = useFormatter();
   const reports = usePagedSubscription(subscribeToOpenReports, {});
   const groups =
-    reports.data && groupReports(reports.data, report => report.listingId);
+    reports.data &&
+    groupReports(reports.data, report => report.listingId).map(group => ({
+      ...group,
+      id: group.subjectId,
+    }));
   return (
     <QueueList
       state={{ ...reports, data: groups }}
-      getKey={group => group.subjectId}
       renderItem={group => <ReportedListingCard {...group} />}
       empty={t('moderation.reports.noListings', { returnObjects: true })}
     />

@@ -92,7 +92,6 @@ export function ReportedPeople() {
   return (
     <QueueList
       state={reports}
-      getKey={report => report.id}
       renderItem={report => <PersonReportCard report={report} />}
       empty={t('moderation.reports.noPeople', { returnObjects: true })}
     />

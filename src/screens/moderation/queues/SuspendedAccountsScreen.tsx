@@ -77,7 +77,6 @@ export function SuspendedAccountsScreen() {
     <ModeratorScreen title={t('moderation.suspended.title')}>
       <QueueList
         state={suspensions}
-        getKey={suspension => suspension.id}
         renderItem={suspension => <SuspensionCard {...suspension} />}
         empty={t('moderation.suspended.empty', { returnObjects: true })}
       />

@@ -8,12 +8,12 @@ import type { Listing } from '../../../domain/listings/listing';
 import type { ListingReview } from '../../../domain/moderation/contracts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { ListingBody } from '../../common/ListingBody';
+import { formatAmounts } from '../../common/listingText';
 import { ListingReviewCard } from '../ListingReviewCard';
 import { ListingSummaryRow } from '../ListingSummaryRow';
 import { PhotoGrid } from '../PhotoGrid';
 import { ReportInsets } from '../ReportInsets';
 import { ChangeInsets } from './ChangeInsets';
-import { formatAmounts } from './listingChanges';
 import { OwnerCard } from './OwnerCard';
 
 function FullListing({ listing }: { listing: Listing }) {

@@ -2,10 +2,10 @@ import type { Fact } from '../../../components/FactGrid';
 import { hasCoordinates } from '../../../domain/geo/coordinates';
 import { toWeekIntervals } from '../../../domain/hours/weeklyHours';
 import type { ListingContent } from '../../../domain/listings/listing';
-import { joinDetails, type Formatter } from '../../../i18n/formatter';
+import type { Formatter } from '../../../i18n/formatter';
 import type { Category } from '../../../domain/categories/category';
 import { getAttributeFacts, getHoursFacts } from '../../common/listingFacts';
-import { formatPriceRange } from '../../common/listingText';
+import { formatAmounts } from '../../common/listingText';
 
 const PIN_DECIMAL_COUNT = 5;
 
@@ -14,23 +14,6 @@ export interface FieldChange {
   label: string;
   previousValue: string;
   value: string;
-}
-
-/** Formats a listing's price and a job's pay. */
-export function formatAmounts(
-  content: ListingContent,
-  formatter: Formatter,
-): string {
-  return joinDetails(
-    content.priceBDT !== null &&
-      formatter.formatPrice(content.priceBDT, content.priceUnit),
-    content.kind === 'job' &&
-      formatPriceRange(
-        content.attrs.payMinBDT,
-        content.attrs.payMaxBDT,
-        formatter,
-      ),
-  );
 }
 
 /** Returns the text of every field but `photos`, keyed by its label. */

@@ -12,6 +12,7 @@ import {
 import type { CallableContract } from '../../../domain/callables/contract';
 import type { ListingDecision } from '../../../domain/moderation/decisions';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { LISTING_QUERY_KEY } from '../../../hooks/useListing';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { invokeCallable } from '../../../services/callables';
@@ -40,7 +41,7 @@ export function useListingDecision() {
       showToast(t(`moderation.decisions.${decision}.done`)),
     onSettled(_result, _error, { listingId }) {
       const outdatedKeys = [
-        ['listing', listingId],
+        [LISTING_QUERY_KEY, listingId],
         [getListingReviewContract.name],
         [listModerationHistoryContract.name],
       ];

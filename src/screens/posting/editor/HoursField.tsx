@@ -2,7 +2,7 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { TimeField } from '../../../components/form/DateTimeFields';
 import { Field } from '../../../components/form/Field';
 import { SwitchRow } from '../../../components/form/SwitchField';
@@ -128,7 +128,7 @@ export function HoursField({ form, isDoctor, isOptional }: HoursFieldProps) {
         />
       ))}
       {fields.length === 0 ? (
-        <Row wrap style={styles.presets}>
+        <ChipGroup>
           {WEEKDAY_PRESETS.map(({ name, days }) => (
             <Chip
               key={name}
@@ -138,7 +138,7 @@ export function HoursField({ form, isDoctor, isOptional }: HoursFieldProps) {
               onPress={() => addPeriod(days)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       ) : (
         <Button
           label={t('posting.hours.add')}
@@ -155,5 +155,4 @@ export function HoursField({ form, isDoctor, isOptional }: HoursFieldProps) {
 const styles = StyleSheet.create({
   period: { paddingBottom: 0, backgroundColor: colors.screen },
   time: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  presets: { rowGap: 0 },
 });

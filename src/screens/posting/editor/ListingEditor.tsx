@@ -4,7 +4,10 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { isContentApproved } from '../../../domain/posting/transitions';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import {
+  useDiscardConfirmation,
+  useDiscardGuard,
+} from '../../../hooks/useDiscardGuard';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { OfflineBanner } from '../../common/OfflineBanner';
@@ -44,6 +47,7 @@ export function ListingEditor({
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const { requestConfirmation } = useDialogs();
+  const discardConfirmation = useDiscardConfirmation();
   const input = useListingForm(target);
   const { form } = input;
   const steps = useEditorSteps(form);
@@ -58,13 +62,7 @@ export function ListingEditor({
   });
 
   async function discardRestoredInput() {
-    const isConfirmed = await requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await requestConfirmation(discardConfirmation)) {
       input.resetInput();
       steps.resetSteps();
     }

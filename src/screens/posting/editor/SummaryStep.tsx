@@ -11,7 +11,7 @@ import {
 import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { ListingBody } from '../../common/ListingBody';
-import { formatPriceRange } from '../../common/listingText';
+import { formatAmounts } from '../../common/listingText';
 import { Thumbnail } from '../../common/Photo';
 import type { Step } from './useEditorSteps';
 
@@ -22,20 +22,11 @@ interface SummaryStepProps {
 
 export function SummaryStep({ content, onEdit }: SummaryStepProps) {
   const formatter = useFormatter();
-  const { t, formatName, formatArea, formatPrice } = formatter;
+  const { t, formatName, formatArea } = formatter;
   const category = useCategory(content.categoryId);
   const appearance = getCategoryAppearance(category);
   const [coverPhotoId, ...otherPhotoIds] = content.photos;
-  const price = joinDetails(
-    content.priceBDT !== null &&
-      formatPrice(content.priceBDT, content.priceUnit),
-    content.kind === 'job' &&
-      formatPriceRange(
-        content.attrs.payMinBDT,
-        content.attrs.payMaxBDT,
-        formatter,
-      ),
-  );
+  const price = formatAmounts(content, formatter);
 
   return (
     <>

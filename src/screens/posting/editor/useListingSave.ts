@@ -7,6 +7,7 @@ import {
   submitListingContract,
 } from '../../../domain/posting/contracts';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { LISTING_QUERY_KEY } from '../../../hooks/useListing';
 import { useRequireAccount } from '../../../hooks/useRequireAccount';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -64,7 +65,7 @@ export function useListingSave(
       }
     },
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: ['listing'] });
+      void queryClient.invalidateQueries({ queryKey: [LISTING_QUERY_KEY] });
     },
   });
 

@@ -1,7 +1,7 @@
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import type { ControlledFieldProps } from '../../components/form/Field';
-import { TextField } from '../../components/form/TextField';
 import { useFormatter } from '../../i18n/useFormatter';
+import type { ControlledFieldProps } from './Field';
+import { TextField } from './TextField';
 
 interface BilingualFieldProps<
   Values extends FieldValues,
@@ -23,7 +23,7 @@ export function BilingualField<Values extends FieldValues, Output>({
       <TextField
         {...props}
         name={englishName}
-        label={t('content.inEnglish', { label: props.label })}
+        label={t('common.inEnglish', { label: props.label })}
         isOptional
       />
     </>
