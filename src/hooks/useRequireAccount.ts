@@ -11,6 +11,10 @@ export function useRequireAccount() {
   const { session } = useRuntime();
 
   function visitScreen(name: 'SignIn' | 'ConfirmPhone'): Promise<void> {
+    // A second tap during the transition must not repeat the action after sign-in.
+    if (!navigation.isFocused()) {
+      return Promise.resolve();
+    }
     return new Promise(resolve => {
       const unsubscribe = navigation.addListener('focus', () => {
         unsubscribe();

@@ -41,8 +41,11 @@ export function createLocationStore(
         position &&
         previous.position &&
         getDistanceMeters(previous.position, position) < MIN_MOVEMENT_METERS;
-      if (previous.status !== 'manual' && !isUnchanged) {
-        set({ status: position ? 'located' : 'unavailable', position });
+      if (previous.status !== 'manual') {
+        set({
+          status: position ? 'located' : 'unavailable',
+          position: isUnchanged ? previous.position : position,
+        });
       }
     }
 

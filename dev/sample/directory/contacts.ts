@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import type { emergencyContactSchema } from '../../../src/domain/contacts/emergencyContact';
+import { DAY_MS } from '../../../src/domain/time/dhakaTime';
 
 /** Real published numbers, none confirmed by a call. Sources: docs/credits.md. */
-export const SAMPLE_CONTACTS: z.input<typeof emergencyContactSchema>[] = [
+const SAMPLE_CONTACTS: z.input<typeof emergencyContactSchema>[] = [
   {
     id: 'police-control-room',
     type: 'police',
@@ -312,3 +313,11 @@ export const SAMPLE_CONTACTS: z.input<typeof emergencyContactSchema>[] = [
     area: null,
   },
 ];
+
+/** Returns the contacts with an invented `confirmedAt`, which is over a year old for every tenth. */
+export function createSampleContacts(now: number) {
+  return SAMPLE_CONTACTS.map((contact, index) => {
+    const ageInDays = index % 10 === 9 ? 400 + index : 10 + 5 * index;
+    return { ...contact, confirmedAt: now - ageInDays * DAY_MS };
+  });
+}

@@ -5,7 +5,7 @@ import { getDhakaDate } from '../../../src/domain/time/dhakaTime';
 import type { SampleContext } from '../context';
 import { saveListings } from '../saveListings';
 import { saveReferenceRecords } from '../saveReferenceRecords';
-import { SAMPLE_CONTACTS } from './contacts';
+import { createSampleContacts } from './contacts';
 import { createSampleEvents } from './events';
 import { renderIllustration } from './illustrations';
 import { getSampleListings } from './listings';
@@ -33,7 +33,7 @@ export async function loadSampleDirectory({
 }: SampleContext): Promise<void> {
   const today = getDhakaDate(now);
   await saveReferenceRecords('categories', STARTER_CATEGORIES);
-  await saveReferenceRecords('emergencyContacts', SAMPLE_CONTACTS);
+  await saveReferenceRecords('emergencyContacts', createSampleContacts(now));
   await saveReferenceRecords('events', createSampleEvents(today));
 
   const listings = await Promise.all(

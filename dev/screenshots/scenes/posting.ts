@@ -1,3 +1,4 @@
+import { getSampleEmail, SAMPLE_PASSWORD } from '../../sample/logins';
 import type { Scene, SceneContext } from '../scene';
 
 const login = 'provider';
@@ -50,6 +51,24 @@ export const scenes: Scene[] = [
     async act({ press, scrollToEnd, t }) {
       await press(t('posting.weekdays.exceptFriday'));
       await scrollToEnd();
+    },
+  },
+  {
+    name: 'restored',
+    path: 'post?categoryId=pharmacy',
+    async act({ fill, page, t }) {
+      await fill(t('posting.fields.title'), 'মেঘনা ফার্মেসি');
+      await page.waitForFunction(() =>
+        localStorage.getItem('storedValues')?.includes('listingInput'),
+      );
+      await page.evaluate(() =>
+        window.restartPreview({
+          path: 'post',
+          device: {},
+          storageItems: { ...localStorage },
+        }),
+      );
+      await page.getByText(t('posting.editor.restored')).waitFor();
     },
   },
   { name: 'edit-approved', path: 'post/hotel-river-view', login },
@@ -135,6 +154,34 @@ export const scenes: Scene[] = [
     path: 'my-listings',
     login,
     act: ({ press, t }) => press(`${t('common.delete')}:`),
+  },
+  {
+    name: 'rejected-detail',
+    path: 'listings/provider-rejected-microbus',
+    login,
+  },
+  { name: 'mine-loading', path: 'my-listings', login, network: 'stalled' },
+  {
+    name: 'mine-error',
+    path: 'profile',
+    login,
+    async act({ page, press, t }) {
+      await page.context().setOffline(true);
+      await press(t('posting.mine.title'));
+      await page.getByText(t('posting.loadFailed')).waitFor();
+    },
+  },
+  {
+    name: 'mine-report-paused',
+    path: 'my-listings',
+    async act({ fill, page, press, t }) {
+      await press(t('common.signIn'));
+      await press(t('accounts.signIn.useEmail'));
+      await fill(t('accounts.email.label'), getSampleEmail('recruiter'));
+      await fill(t('accounts.email.password'), SAMPLE_PASSWORD);
+      await press(t('accounts.email.signIn.action'));
+      await page.getByText(t('posting.explanations.reports')).waitFor();
+    },
   },
   { name: 'mine-empty', path: 'my-listings', login: 'newcomer' },
   {

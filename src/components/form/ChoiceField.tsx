@@ -12,7 +12,7 @@ interface ChoiceFieldProps<
   isMultiple?: boolean;
 }
 
-/** One or several values out of a few, all visible as chips. */
+/** One or several values out of a few, all visible as chips. A second tap clears an optional choice. */
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
@@ -26,9 +26,10 @@ export function ChoiceField<Values extends FieldValues, Output>({
     : [field.value];
 
   function selectValue(value: unknown) {
+    const isSelected = selectedValues.includes(value);
     if (!isMultiple) {
-      field.onChange(value);
-    } else if (selectedValues.includes(value)) {
+      field.onChange(isSelected && fieldProps.isOptional ? null : value);
+    } else if (isSelected) {
       field.onChange(
         selectedValues.filter(selectedValue => selectedValue !== value),
       );

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { colors } from '../../config/theme';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../AppText';
@@ -25,10 +26,17 @@ export function PickerButton({
 }: PickerButtonProps) {
   const { t } = useFormatter();
   const text = valueText || t('common.choose');
+
+  function openPicker() {
+    // A focused input would reopen the keyboard and scroll back to itself when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={`${label}: ${text}`}
-      onPress={onPress}
+      onPress={openPicker}
       style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}
     >
       {icon && <Icon name={icon} size={20} color={colors.textCaption} />}

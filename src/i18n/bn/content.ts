@@ -65,6 +65,7 @@ export const content: typeof english = {
     phone: 'ফোন নম্বর',
     phoneHint: 'মোবাইল, কোডসহ টেলিফোন বা হটলাইন নম্বর।',
     needsConfirmation: 'যাচাই দরকার',
+    allConfirmed: 'যাচাই করার মতো কোনো নম্বর নেই',
     neverConfirmed: 'কখনো যাচাই হয়নি',
     confirmedOn: 'যাচাই: {{date}}',
     confirmToday: 'আজ নম্বরটি যাচাই করেছি',

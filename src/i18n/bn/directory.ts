@@ -80,6 +80,7 @@ export const emergency: typeof english.emergency = {
   moreContacts: 'আরও নম্বর',
   forHire: 'ভাড়ায় অ্যাম্বুলেন্স',
   helplines: 'জাতীয় হেল্পলাইন',
+  noContacts: 'এই ধরনের কোনো নম্বর এখনো যোগ হয়নি। বিপদে ওপরের নম্বরে কল করুন।',
   contactsFailed:
     'স্থানীয় নম্বরগুলো এখনো নামানো হয়নি। জাতীয় হেল্পলাইনে ইন্টারনেট ছাড়াই কল করা যায়।',
   shareLocation: 'আমার লোকেশন পাঠান',

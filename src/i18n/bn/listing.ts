@@ -18,6 +18,7 @@ export const listing: typeof english = {
   bookmarkRemoved: 'সেভ করা থেকে সরানো হয়েছে',
   unavailable: 'এই পোস্টটি আর নেই',
   unavailableHint: 'মালিক হয়তো এটি বন্ধ রেখেছেন বা মুছে ফেলেছেন।',
+  notPublic: 'পোস্টটি এখন অন্যরা দেখতে পাচ্ছেন না। অবস্থা: {{status}}',
   detailsFailed: 'বিবরণ ও ঠিকানা দেখতে ইন্টারনেট লাগবে। কল এখনই করতে পারবেন।',
   status: {
     open: 'এখন খোলা',

@@ -65,6 +65,7 @@ export const content = {
     phone: 'Phone',
     phoneHint: 'A mobile, a landline with its area code, or a short code.',
     needsConfirmation: 'Needs checking',
+    allConfirmed: 'No number needs checking',
     neverConfirmed: 'Never confirmed',
     confirmedOn: 'Confirmed on {{date}}',
     confirmToday: 'I checked this number today',

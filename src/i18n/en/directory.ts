@@ -81,6 +81,8 @@ export const emergency = {
   moreContacts: 'More contacts',
   forHire: 'Ambulances for hire',
   helplines: 'National helplines',
+  noContacts:
+    'No number of this kind has been added yet. In an emergency, call the number above.',
   contactsFailed:
     'Local numbers have not been downloaded yet. The national helplines work without internet.',
   shareLocation: 'Share my location',

@@ -16,6 +16,7 @@ export const listing = {
   bookmarkRemoved: 'Removed from saved',
   unavailable: 'This listing is no longer available',
   unavailableHint: 'Its owner may have paused or removed it.',
+  notPublic: 'Residents cannot see this listing now. Status: {{status}}',
   detailsFailed:
     'The description and address need an internet connection. You can still call.',
   status: {

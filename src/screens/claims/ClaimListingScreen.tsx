@@ -58,7 +58,7 @@ export function ClaimListingScreen({ route }: ScreenProps<'ClaimListing'>) {
       <AsyncContent state={listingQuery}>
         {listing =>
           listing && getListingPermissions(listing, user).canClaim ? (
-            <ClaimFlow listing={listing} />
+            <ClaimFlow key={listing.id} listing={listing} />
           ) : (
             <ScrollContent isFullBleed>
               <ClaimOutcome listing={listing} />

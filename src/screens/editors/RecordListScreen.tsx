@@ -30,6 +30,8 @@ interface RecordListScreenProps<Name extends ReferenceCollection> {
   /** Chips or tabs below the search field. */
   toolbar?: ReactNode;
   header?: ReactNode;
+  /** Replaces the empty state while a filter in `toolbar` is set. */
+  empty?: ReactElement;
 }
 
 /** The moderators' searchable list of a reference collection. */
@@ -43,6 +45,7 @@ export function RecordListScreen<Name extends ReferenceCollection>({
   renderRecord,
   toolbar,
   header,
+  empty,
 }: RecordListScreenProps<Name>) {
   const { t } = useFormatter();
   const dataset = useReferenceData(collection);
@@ -51,11 +54,13 @@ export function RecordListScreen<Name extends ReferenceCollection>({
   const emptyState = query ? (
     <EmptyState icon="search" tone="neutral" title={t('common.noMatches')} />
   ) : (
-    <EmptyState
-      icon={icon}
-      title={t('moderation.editor.empty')}
-      message={t('moderation.editor.emptyHint')}
-    />
+    (empty ?? (
+      <EmptyState
+        icon={icon}
+        title={t('moderation.editor.empty')}
+        message={t('moderation.editor.emptyHint')}
+      />
+    ))
   );
 
   return (
@@ -80,6 +85,7 @@ export function RecordListScreen<Name extends ReferenceCollection>({
               header={header}
               empty={emptyState}
               onRefresh={dataset.refetch}
+              scrollResetKey={query}
             />
           )}
         </AsyncContent>

@@ -28,6 +28,7 @@ export function EmergencyScreen() {
   const [contactType, setContactType] = useState<ContactType | null>(null);
   const navigation = useAppNavigation();
   const rows = useEmergencyRows(contactType);
+  const hasNumbers = rows.some(row => row.type !== 'shareLocation');
 
   function renderRow(row: EmergencyRow) {
     switch (row.type) {
@@ -76,6 +77,9 @@ export function EmergencyScreen() {
               />
             )}
             {!!data?.length && <LocationPrompt />}
+            {data && !hasNumbers && (
+              <Notice message={t('emergency.noContacts')} />
+            )}
             {!data && !error && <SkeletonCard />}
             {!data && error && (
               <Notice

@@ -19,6 +19,7 @@ import { ListingBody } from '../common/ListingBody';
 import { getHoursFacts } from '../common/listingFacts';
 import { MissingListingScreen } from '../common/MissingListingScreen';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { ModeratorReason } from '../posting/ModeratorReason';
 import { BookmarkButton } from './BookmarkButton';
 import { ListingActions } from './ListingActions';
 import { ListingFooter } from './ListingFooter';
@@ -53,6 +54,7 @@ export function ListingDetailScreen({
   const coverPhotoIds = summary.coverPhotoId ? [summary.coverPhotoId] : [];
   return (
     <DetailScreen
+      key={listingId}
       {...getCategoryAppearance(category)}
       photoIds={listing?.photos ?? coverPhotoIds}
       headerActions={
@@ -75,6 +77,17 @@ export function ListingDetailScreen({
       onRefresh={listingQuery.refetch}
     >
       <ListingHeading summary={summary} />
+      {listing && listing.status !== 'approved' && (
+        <>
+          <Notice
+            icon="eye-off-outline"
+            message={t('listing.notPublic', {
+              status: t(`posting.statuses.${listing.status}`),
+            })}
+          />
+          <ModeratorReason listing={listing} />
+        </>
+      )}
       <ListingActions
         summary={summary}
         listing={listing}

@@ -10,6 +10,7 @@ import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { FormScreen } from '../common/FormScreen';
+import { MissingListingScreen } from '../common/MissingListingScreen';
 import { ReasonFields, useReasonForm } from '../common/ReasonFields';
 
 export function ReportListingScreen({
@@ -38,6 +39,11 @@ export function ReportListingScreen({
       report.mutate({ listingId, reason }, { onSuccess: closeScreen });
     }
   });
+
+  // After a submit, a null listing may be the result of this report.
+  if (listingQuery.data === null && report.isIdle) {
+    return <MissingListingScreen state={listingQuery} />;
+  }
 
   return (
     <FormScreen

@@ -94,6 +94,17 @@ describe('by phone', () => {
     expect(await app.findByDisplayValue(phone)).toBeOnTheScreen();
   });
 
+  it('replaces the typed digits with a pasted code', async () => {
+    const user = await createTestUser({ phone });
+    const app = await openSignIn();
+    await requestCode(app);
+    await app.fill('6-digit code', '48');
+
+    await app.fill('6-digit code', `48${await inbox.waitForCode(phone)}`);
+
+    expect(await app.findByText(user.name)).toBeOnTheScreen();
+  });
+
   it('says how many tries are left after a wrong code', async () => {
     const app = await openSignIn();
     await requestCode(app);

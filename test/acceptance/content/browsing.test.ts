@@ -157,6 +157,16 @@ describe('events', () => {
     );
   });
 
+  it('cancels the reminder when the event is moved into the past', async () => {
+    await setFairReminder();
+
+    await saveReferenceRecords('events', [
+      { ...fair, startsAt: toTimestamp('2027-01-01', '16:00') },
+    ]);
+
+    await waitFor(() => expect(app.device.scheduledNotifications.size).toBe(0));
+  });
+
   it('cancels the reminder when the event is deleted', async () => {
     await setFairReminder();
 

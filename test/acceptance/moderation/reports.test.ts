@@ -137,3 +137,11 @@ describe('a reported person', () => {
     });
   });
 });
+
+it('offers no report form for a listing that does not exist', async () => {
+  const app = await renderApp({ link: 'listings/missing/report' });
+
+  expect(
+    await app.findByText('This listing is no longer available'),
+  ).toBeOnTheScreen();
+});

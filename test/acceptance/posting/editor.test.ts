@@ -71,6 +71,29 @@ it('selects a monthly price for a property that is for rent', async () => {
   expect(await app.findByRole('radio', { name: 'Per month' })).toBeChecked();
 });
 
+it('clears an optional choice on a second tap', async () => {
+  const app = await renderApp({ user, link: 'post?categoryId=apartment' });
+  await app.press(/^Family/, 'radio');
+
+  await app.press(/^Family/, 'radio');
+
+  expect(
+    app.queryByRole('radio', { name: /^Family/, checked: true }),
+  ).toBeNull();
+});
+
+it('goes back from a group of categories to all categories', async () => {
+  const app = await renderApp({ user, link: 'post' });
+  await app.findByText('What are you posting?');
+  await app.press('Hospitals');
+  await app.findByText('Pharmacy');
+
+  await app.press('Back');
+
+  expect(app.queryByText('Pharmacy')).toBeNull();
+  expect(app.getByText('What are you posting?')).toBeOnTheScreen();
+});
+
 it('requires visiting hours of a doctor until they are added', async () => {
   const app = await renderApp({ user, link: 'post?categoryId=dentist' });
   await app.press('Next: photos');

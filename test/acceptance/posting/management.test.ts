@@ -41,6 +41,16 @@ describe('My Listings', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says on the detail screen that a pending listing is not public', async () => {
+    const app = await openMyListings({ status: 'pending' });
+
+    await app.press(/^Meghna Pharmacy/);
+
+    expect(
+      await app.findByText(/^Residents cannot see this listing/),
+    ).toBeOnTheScreen();
+  });
+
   it('unpublishes a listing on pause', async () => {
     const app = await openMyListings();
 

@@ -12,6 +12,16 @@ interface CodeFieldProps {
   onChange(code: string): void;
 }
 
+/** Digits that do not fit after `code` replace it, so that a pasted or retyped code is never merged with the old one. */
+function getEnteredCode(code: string, text: string): string {
+  const digits = normalizeCode(text);
+  const isOverflowing = digits.length > CODE_LENGTH && digits.startsWith(code);
+  return (isOverflowing ? digits.slice(code.length) : digits).slice(
+    0,
+    CODE_LENGTH,
+  );
+}
+
 /** One invisible input lies over the boxes, so that paste, autofill and backspace work natively. */
 export function CodeField({ code, isInvalid, onChange }: CodeFieldProps) {
   const { t, formatDigits } = useFormatter();
@@ -45,9 +55,7 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps) {
         inputMode="numeric"
         selection={{ start: code.length, end: code.length }}
         value={code}
-        onChangeText={text =>
-          onChange(normalizeCode(text).slice(0, CODE_LENGTH))
-        }
+        onChangeText={text => onChange(getEnteredCode(code, text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}

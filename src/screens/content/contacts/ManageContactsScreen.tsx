@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { EmptyState } from '../../../components/EmptyState';
 import { IconText } from '../../../components/IconText';
 import { IconTile } from '../../../components/IconTile';
 import { SummaryRow } from '../../../components/SummaryRow';
@@ -73,6 +74,15 @@ export function ManageContactsScreen({
             onPress={() => setIsOverdueOnly(true)}
           />
         </ChipRow>
+      }
+      empty={
+        isOverdueOnly ? (
+          <EmptyState
+            icon="checkmark-done"
+            tone="green"
+            title={t('content.contacts.allConfirmed')}
+          />
+        ) : undefined
       }
       selectRecords={contacts =>
         contacts

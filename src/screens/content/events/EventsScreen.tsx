@@ -82,6 +82,7 @@ export function EventsScreen() {
               />
             }
             onRefresh={dataset.refetch}
+            scrollResetKey={`${selectedType}:${isWeekOnly}`}
           />
         )}
       </AsyncContent>

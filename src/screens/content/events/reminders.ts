@@ -30,7 +30,7 @@ export function scheduleReminder(
   );
 }
 
-/** Moves the reminders of rescheduled events, and cancels those of deleted ones. */
+/** Moves the reminders of rescheduled events, and cancels those of deleted or started ones. */
 export async function updateReminders(
   events: Event[],
   adapters: PlatformAdapters,
@@ -43,7 +43,7 @@ export async function updateReminders(
     const event = events.find(
       candidate => getReminderId(candidate) === reminderId,
     );
-    await (event
+    await (event && event.startsAt > adapters.clock.now()
       ? scheduleReminder(event, adapters, formatter)
       : adapters.notifications.cancelNotification(reminderId));
   }

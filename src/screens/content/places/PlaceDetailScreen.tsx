@@ -79,7 +79,7 @@ function PlaceDetail({
         title={t('content.places.history')}
         text={formatText(place.history, place.historyEn)}
       />
-      <TextSection title={t('content.places.location')}>
+      <TextSection title={t('content.places.location')} text={address}>
         {pin && <PinPreview {...pin} {...PLACE_APPEARANCE} />}
       </TextSection>
       <NearbyListings

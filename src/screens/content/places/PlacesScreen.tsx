@@ -10,11 +10,12 @@ import { Screen } from '../../../components/Screen';
 import { sortByLocation } from '../../../domain/geo/ranking';
 import type { Place } from '../../../domain/places/place';
 import { useReferenceData } from '../../../hooks/useDirectory';
-import { useOrdering } from '../../../hooks/useLocation';
+import { useOrdering, usePosition } from '../../../hooks/useLocation';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
 import { ClusterMap } from '../../common/ClusterMap';
+import { LocationPrompt } from '../../common/LocationPrompt';
 import { LastUpdated, OfflineBanner } from '../../common/OfflineBanner';
 import { useBrowseAction } from '../../common/useBrowseAction';
 import { PLACE_APPEARANCE, PlaceCard, PlaceRow } from './PlaceCard';
@@ -24,6 +25,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
   const { MapView } = usePlatformAdapters();
   const dataset = useReferenceData('places');
   const ordering = useOrdering();
+  const hasPosition = usePosition() !== null;
   const browseAction = useBrowseAction();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const openPlace = ({ id }: Place) =>
@@ -58,6 +60,7 @@ export function PlacesScreen({ navigation }: ScreenProps<'Places'>) {
           renderItem={place => (
             <PlaceCard place={place} onPress={() => openPlace(place)} />
           )}
+          header={places.length > 0 && !hasPosition && <LocationPrompt />}
           footer={
             <>
               <LastUpdated cachedAt={dataset.cachedAt} />

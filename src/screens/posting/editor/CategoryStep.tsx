@@ -12,20 +12,21 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useCategoryTile } from '../../common/useCategoryTile';
 
 interface CategoryStepProps {
-  /** The step opens inside this category when it has children. */
-  initialParentId?: string;
+  /** The step shows the children of this category, if it has any. */
+  parentId?: string | null;
+  onParentChange(parentId: string | null): void;
   onSelect(category: Category): void;
 }
 
 function CategoryPicker({
   categories,
-  initialParentId,
+  parentId,
+  onParentChange,
   onSelect,
 }: CategoryStepProps & { categories: Category[] }) {
   const { t, formatName } = useFormatter();
   const createCategoryTile = useCategoryTile();
   const [query, setQuery] = useState('');
-  const [parentId, setParentId] = useState(initialParentId);
   const isSearching = query.trim() !== '';
   const hasChildren = ({ id }: Category) =>
     getChildCategories(categories, id).length > 0;
@@ -36,7 +37,7 @@ function CategoryPicker({
   function openCategory(category: Category) {
     if (hasChildren(category)) {
       setQuery('');
-      setParentId(category.id);
+      onParentChange(category.id);
     } else {
       onSelect(category);
     }
@@ -84,7 +85,7 @@ function CategoryPicker({
           title={formatName(parent)}
           action={{
             label: t('posting.editor.allCategories'),
-            onPress: () => setParentId(undefined),
+            onPress: () => onParentChange(null),
           }}
         />
       )}

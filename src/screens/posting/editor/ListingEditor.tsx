@@ -51,9 +51,9 @@ export function ListingEditor({
   const input = useListingForm(target);
   const { form } = input;
   const steps = useEditorSteps(form);
-  const { step, goToStep } = steps;
+  const { step, goToStep, openedParentId = target.categoryId } = steps;
   const { allowExit } = useDiscardGuard(
-    input.hasChanges && steps.isFirstStep,
+    input.hasChanges && steps.isAtStart,
     input.clearUnsentInput,
   );
   const save = useListingSave(target.listing?.id ?? null, input, () => {
@@ -105,7 +105,8 @@ export function ListingEditor({
         )}
         {step === 'category' && (
           <CategoryStep
-            initialParentId={target.categoryId}
+            parentId={openedParentId}
+            onParentChange={steps.setOpenedParentId}
             onSelect={category => {
               input.selectCategory(category);
               goToStep('details');

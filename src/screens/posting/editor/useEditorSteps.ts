@@ -31,6 +31,8 @@ export function useEditorSteps({
     getValues('categoryId') ? 'details' : 'category';
   const [step, setStep] = useState(getFirstStep);
   const [previousSteps, setPreviousSteps] = useState<Step[]>([]);
+  /** The category that the user opened in the category step: null for the top level, undefined for none yet. */
+  const [openedParentId, setOpenedParentId] = useState<string | null>();
   const [failedAttemptCount, setFailedAttemptCount] = useState(0);
   const [hasUnfinishedUploads, setHasUnfinishedUploads] = useState(false);
 
@@ -45,6 +47,7 @@ export function useEditorSteps({
   function showStep(newStep: Step, newPreviousSteps: Step[]) {
     clearErrors();
     setFailedAttemptCount(0);
+    setOpenedParentId(undefined);
     setStep(newStep);
     setPreviousSteps(newPreviousSteps);
   }
@@ -77,8 +80,12 @@ export function useEditorSteps({
   }, [failedAttemptCount, step, subscribe, trigger]);
 
   const previousStep = previousSteps.at(-1);
-  usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
-    if (previousStep && BACK_ACTION_TYPES.includes(action.type)) {
+  const isAtStart = previousStep === undefined && !openedParentId;
+  usePreventRemove(!isAtStart, ({ data: { action } }) => {
+    const isBackAction = BACK_ACTION_TYPES.includes(action.type);
+    if (isBackAction && openedParentId) {
+      setOpenedParentId(null);
+    } else if (isBackAction && previousStep) {
       goToStep(previousStep);
     } else {
       navigation.dispatch(action);
@@ -87,7 +94,9 @@ export function useEditorSteps({
 
   return {
     step,
-    isFirstStep: previousStep === undefined,
+    isAtStart,
+    openedParentId,
+    setOpenedParentId,
     failedAttemptCount,
     goToStep,
     completeStep,
