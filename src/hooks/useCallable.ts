@@ -16,9 +16,11 @@ export function useCallableQuery<
 >(
   contract: CallableContract<Request, Response>,
   payload: z.input<Request> | null,
+  cacheOptions?: { staleTime: number; gcTime: number },
 ) {
   const { clients } = useRuntime();
   return useQuery({
+    ...cacheOptions,
     queryKey: [contract.name, payload],
     queryFn:
       payload === null

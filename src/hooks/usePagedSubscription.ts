@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { Unsubscribe } from '../platform/types';
 import type { FirebaseClients } from '../services/firebaseClients';
 import type { Observer } from '../services/subscriptions';
+import type { PagedState } from './usePagedCallable';
 import { useSubscription } from './useSubscription';
 
 /** Listens to a list whose `maxCount` grows by `pageSize` with each `loadMore`. */
@@ -13,7 +14,7 @@ export function usePagedSubscription<Params extends { maxCount: number }, Item>(
   ) => Unsubscribe,
   params: Omit<NoInfer<Params>, 'maxCount'> | null,
   pageSize = 20,
-) {
+): PagedState<Item> {
   const [maxCount, setMaxCount] = useState(pageSize);
   const [outdatedItems, setOutdatedItems] = useState<Item[] | null>(null);
   const state = useSubscription(
@@ -21,9 +22,10 @@ export function usePagedSubscription<Params extends { maxCount: number }, Item>(
     params && ({ ...params, maxCount } as Params),
     { keepPreviousData: true },
   );
+  const hasMore = state.data?.length === maxCount;
 
   function loadMore() {
-    if (state.data?.length === maxCount) {
+    if (state.data && hasMore) {
       setOutdatedItems(state.data);
       setMaxCount(maxCount + pageSize);
     }
@@ -31,6 +33,8 @@ export function usePagedSubscription<Params extends { maxCount: number }, Item>(
 
   return {
     ...state,
+    retry: state.refetch,
+    hasMore,
     loadMore,
     isLoadingMore: state.data === outdatedItems && !state.error,
   };

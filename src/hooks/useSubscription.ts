@@ -7,12 +7,18 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import type { AppError } from '../domain/callables/AppError';
+import { AppError } from '../domain/callables/AppError';
 import type { Unsubscribe } from '../platform/types';
 import type { FirebaseClients } from '../services/firebaseClients';
 import type { Observer } from '../services/subscriptions';
 import { subscribeInForeground } from '../stores/connectionStore';
+import { useIsOnline } from './useIsOnline';
 import { useRuntime } from './useRuntime';
+
+const OFFLINE_ERROR = new AppError(
+  'common.network',
+  'the listener has no server result while offline',
+);
 
 /** A module-level function in src/services that starts a Firestore listener. */
 type Subscribe<Params, Data> = (
@@ -58,6 +64,7 @@ export function useSubscription<Params, Data>(
 ) {
   const { clients, connection } = useRuntime();
   const isVisible = useIsVisible();
+  const isOnline = useIsOnline();
   const [result, setResult] = useState<SubscriptionResult<Data> | null>(null);
   const [restartCount, refetch] = useReducer((count: number) => count + 1, 0);
   const paramsJson = params === null ? null : JSON.stringify(params);
@@ -93,9 +100,12 @@ export function useSubscription<Params, Data>(
   const isCurrent =
     result?.paramsJson === paramsJson ||
     (keepPreviousData && paramsJson !== null);
+  const { data, error = null } = (isCurrent && result) || {};
+  // Offline, a listener whose documents the SDK has cached reports neither data nor an error.
+  const isUnreachable = paramsJson !== null && data === undefined && !isOnline;
   return {
-    data: isCurrent ? result?.data : undefined,
-    error: (isCurrent && result?.error) || null,
+    data,
+    error: error ?? (isUnreachable ? OFFLINE_ERROR : null),
     refetch,
   };
 }

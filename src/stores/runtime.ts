@@ -108,6 +108,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
       }
       if (state.isForeground && !previous.isForeground) {
         void location.getState().refreshLocation();
+        void queryClient.refetchQueries({ type: 'active', stale: true });
       }
     }),
     adapters.network.subscribe(isConnected =>

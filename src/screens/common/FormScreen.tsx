@@ -14,6 +14,8 @@ interface FormScreenProps {
   submitLabel: string;
   /** Disables the submit button and says why. */
   disabledReason?: string;
+  /** Shown just above the submit button. */
+  summary?: ReactNode;
   formState: { submitCount: number; isSubmitting: boolean };
   mutation: { error: unknown; isPending: boolean };
   onSubmit(): void;
@@ -26,6 +28,7 @@ export function FormScreen({
   offlineReason,
   submitLabel,
   disabledReason,
+  summary,
   formState,
   mutation,
   onSubmit,
@@ -42,6 +45,7 @@ export function FormScreen({
         <Column gap="sm">
           {!!disabledReason && <Notice message={disabledReason} />}
           <ErrorNotice error={mutation.error} />
+          {summary}
           <Button
             label={mutation.error ? t('common.retry') : submitLabel}
             isLoading={formState.isSubmitting || mutation.isPending}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AsyncContent, type AsyncState } from '../../components/AsyncContent';
 import { CardList } from '../../components/CardList';
 import { ErrorNotice } from '../../components/Notice';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PagedState } from '../../hooks/usePagedCallable';
 
 export interface PagedCardListProps<Item> {
@@ -20,6 +21,7 @@ export function PagedCardList<Item extends { id: string }>({
   errorTitle,
   ...listProps
 }: PagedCardListProps<Item>) {
+  const isOnline = useIsOnline();
   const items = state.data ?? [];
   return (
     <CardList
@@ -32,6 +34,7 @@ export function PagedCardList<Item extends { id: string }>({
         </AsyncContent>
       }
       footer={
+        isOnline &&
         state.data && (
           <ErrorNotice
             error={state.error}

@@ -20,6 +20,7 @@ export function ListingReviewScreen({
   const reviewQuery = useCallableQuery(
     getListingReviewContract,
     useIsModerator() ? { listingId } : null,
+    { staleTime: Infinity, gcTime: 0 },
   );
   const { listing = null, reports = [] } = reviewQuery.data ?? {};
   const reportIds = reports
