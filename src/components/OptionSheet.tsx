@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.control,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.input,
   },
   selected: { backgroundColor: colors.primaryTint },

@@ -1,9 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../config/theme';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'scrollEventThrottle'
+> {
   children: ReactNode;
   onRefresh?(): unknown;
   /** Removes the gutters and gaps, for content that starts with artwork. */
@@ -15,12 +18,12 @@ export function ScrollContent({
   children,
   onRefresh,
   isFullBleed,
-  ref,
+  ...scrollProps
 }: ScrollContentProps) {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
-      ref={ref}
+      {...scrollProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

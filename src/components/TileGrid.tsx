@@ -1,11 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../config/theme';
 import { AppText, COMPACT_FONT_SCALE } from './AppText';
 import { IconTile, type IconAppearance } from './IconTile';
 import { Touchable } from './Touchable';
-
-/** Below this width, in points at the default text size, four labels no longer fit in a row. */
-const MIN_FOUR_COLUMN_WIDTH = 340;
+import { useIsNarrow } from './useIsNarrow';
 
 export interface Tile extends IconAppearance {
   key: string;
@@ -14,9 +12,7 @@ export interface Tile extends IconAppearance {
 }
 
 export function TileGrid({ tiles }: { tiles: Tile[] }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow =
-    width / Math.min(fontScale, COMPACT_FONT_SCALE) < MIN_FOUR_COLUMN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.grid}>
       {tiles.map(({ key, icon, tone, label, onPress }) => (

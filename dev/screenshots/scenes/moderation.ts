@@ -24,7 +24,7 @@ const moderatorScenes: Scene[] = [
   {
     name: 'categories-no-matches',
     path: 'moderation/categories',
-    act: ({ fill, t }) => fill(t('common.search'), 'qqqq'),
+    act: ({ fill, t }) => fill(t('common.search'), '98765'),
   },
   { name: 'pending', path: 'moderation/pending' },
   { name: 'review-new', path: 'moderation/listings/new-apartment' },

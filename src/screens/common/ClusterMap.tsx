@@ -57,6 +57,14 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
   const unpinnedCount = items.length - points.length;
   const closeList = () => setListedItems([]);
 
+  function selectItem({ id, lat }: Item & Coordinates) {
+    setSelectedId(id);
+    // The item's card would cover a pin in the lower half of the map.
+    if (lat < visibleRegion.lat) {
+      setTargetRegion({ ...visibleRegion, lat });
+    }
+  }
+
   function expandCluster(cluster: Cluster<Item & Coordinates>) {
     const region = fitRegion(cluster.points);
     if (
@@ -82,7 +90,7 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
         size: PIN_SIZE,
         accessibilityLabel: getLabel(item),
         view: <IconPin {...getAppearance(item)} isSelected={isSelected} />,
-        onPress: () => setSelectedId(item.id),
+        onPress: () => selectItem(item),
       };
     }
     return {

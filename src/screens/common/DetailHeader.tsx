@@ -19,6 +19,11 @@ export interface DetailHeaderProps extends IconAppearance {
   photoIds: string[];
 }
 
+/** Excludes the status bar. */
+export function getHeaderHeight(photoIds: string[]): number {
+  return photoIds.length > 0 ? PHOTO_HEIGHT : ICON_HEIGHT;
+}
+
 /** A record's photos over its icon, which shows alone without photos or a connection. */
 export function DetailHeader({ photoIds, icon, tone }: DetailHeaderProps) {
   const { t } = useFormatter();
@@ -26,7 +31,7 @@ export function DetailHeader({ photoIds, icon, tone }: DetailHeaderProps) {
   const topInset = useSafeAreaInsets().top;
   const [photoIndex, setPhotoIndex] = useState(0);
   const { background, foreground } = tones[tone];
-  const height = topInset + (photoIds.length > 0 ? PHOTO_HEIGHT : ICON_HEIGHT);
+  const height = topInset + getHeaderHeight(photoIds);
   const formatPosition = (index: number) =>
     t('common.photoPosition', { position: index + 1, total: photoIds.length });
 

@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Row } from '../../components/Layout';
 import { BackButton, Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { colors, radii, spacing } from '../../config/theme';
-import { DetailHeader, type DetailHeaderProps } from './DetailHeader';
+import { colors, radii, sizes, spacing } from '../../config/theme';
+import {
+  DetailHeader,
+  getHeaderHeight,
+  type DetailHeaderProps,
+} from './DetailHeader';
+
+const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface DetailScreenProps extends DetailHeaderProps {
   /** White `IconButton`s at the top right. */
@@ -26,17 +32,21 @@ export function DetailScreen({
   ...headerProps
 }: DetailScreenProps) {
   const topInset = useSafeAreaInsets().top;
+  const [isToolbarOpaque, setIsToolbarOpaque] = useState(false);
+  // The scroll offset at which the sheet reaches the toolbar.
+  const opaqueOffset =
+    getHeaderHeight(headerProps.photoIds) - radii.tile - TOOLBAR_HEIGHT;
   return (
     <Screen background="card" footer={footer}>
-      <ScrollContent isFullBleed onRefresh={onRefresh}>
+      <ScrollContent
+        isFullBleed
+        onRefresh={onRefresh}
+        scrollEventThrottle={16}
+        onScroll={event =>
+          setIsToolbarOpaque(event.nativeEvent.contentOffset.y > opaqueOffset)
+        }
+      >
         <DetailHeader {...headerProps} />
-        <Row
-          justify="space-between"
-          style={[styles.buttons, { top: topInset + spacing.sm }]}
-        >
-          <BackButton appearance="white" />
-          <Row>{headerActions}</Row>
-        </Row>
         <View style={styles.sheet}>
           {banner}
           <Column gap="lg" style={styles.content}>
@@ -45,16 +55,34 @@ export function DetailScreen({
         </View>
       </ScrollContent>
       <View style={[styles.statusBarScrim, { height: topInset }]} />
+      <Row
+        justify="space-between"
+        style={[
+          styles.toolbar,
+          isToolbarOpaque && styles.opaqueToolbar,
+          { paddingTop: topInset + spacing.sm },
+        ]}
+      >
+        <BackButton appearance="white" />
+        <Row>{headerActions}</Row>
+      </Row>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
+  toolbar: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    width: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
+  },
+  opaqueToolbar: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+    pointerEvents: 'auto',
   },
   sheet: {
     marginTop: -radii.tile,

@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconText } from '../../components/IconText';
 import { SummaryRow } from '../../components/SummaryRow';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { tones } from '../../config/theme';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import type { ListingSummary } from '../../domain/listingIndex/summary';
@@ -57,6 +58,7 @@ export const ListingRow = memo(function ListingRowContent({
 }: ListingRowProps) {
   const { t, formatName } = useFormatter();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   const category = useCategory(summary.categoryId);
   const locationText = useLocationText(summary, origin);
   const categoryName = category && formatName(category);
@@ -74,7 +76,7 @@ export const ListingRow = memo(function ListingRowContent({
           <Thumbnail
             {...getCategoryAppearance(category)}
             photoId={summary.coverPhotoId}
-            size={isCompact ? 48 : 64}
+            size={isCompact || isNarrow ? 48 : 64}
           />
         }
         title={summary.title}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { IconTile, type IconAppearance } from '../../components/IconTile';
+import { radii } from '../../config/theme';
 import { getPhotoPath, type PhotoSize } from '../../domain/photos/photo';
 import { useRuntime } from '../../hooks/useRuntime';
 import { usePlatformAdapters } from '../../platform/PlatformContext';
@@ -42,7 +43,12 @@ export function Thumbnail({
   ...appearance
 }: ThumbnailProps) {
   return (
-    <View style={[styles.thumbnail, { borderRadius: size * 0.3 }]}>
+    <View
+      style={[
+        styles.thumbnail,
+        { borderRadius: Math.min(size * 0.3, radii.tile) },
+      ]}
+    >
       <IconTile {...appearance} size={size} />
       {!!photoId && <Photo photoId={photoId} size="thumbnail" />}
     </View>

@@ -3,6 +3,7 @@ import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { district } from '../../config/district';
 import { colors, radii, spacing } from '../../config/theme';
 import { useExternalActions } from '../../hooks/useExternalActions';
@@ -10,6 +11,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 
 export function EmergencyCallCard() {
   const { t, formatDigits } = useFormatter();
+  const isNarrow = useIsNarrow();
   const { callPhone } = useExternalActions();
   return (
     <Touchable
@@ -18,7 +20,7 @@ export function EmergencyCallCard() {
     >
       <Column fill>
         <AppText
-          variant="display"
+          variant={isNarrow ? 'title' : 'display'}
           color="textInverse"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >

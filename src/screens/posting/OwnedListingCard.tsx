@@ -117,28 +117,26 @@ export function OwnedListingCard({
       </SummaryRow>
       <StatusExplanation listing={listing} />
       <ModeratorReason listing={listing} />
-      <Row align="flex-start">
-        <Row fill wrap>
+      <Row wrap>
+        <CardButton
+          label={t('common.edit')}
+          listingTitle={title}
+          onPress={() => navigation.navigate('ListingEditor', params)}
+        />
+        {statusActionName && (
           <CardButton
-            label={t('common.edit')}
+            label={t(`posting.mine.${statusActionName}`)}
             listingTitle={title}
-            onPress={() => navigation.navigate('ListingEditor', params)}
+            {...getButtonProps(actions[statusActionName])}
           />
-          {statusActionName && (
-            <CardButton
-              label={t(`posting.mine.${statusActionName}`)}
-              listingTitle={title}
-              {...getButtonProps(actions[statusActionName])}
-            />
-          )}
-          {listing.status === 'approved' && isBookableKind(values.kind) && (
-            <CardButton
-              label={t('posting.mine.closedDates')}
-              listingTitle={title}
-              onPress={() => navigation.navigate('ClosedDates', params)}
-            />
-          )}
-        </Row>
+        )}
+        {listing.status === 'approved' && isBookableKind(values.kind) && (
+          <CardButton
+            label={t('posting.mine.closedDates')}
+            listingTitle={title}
+            onPress={() => navigation.navigate('ClosedDates', params)}
+          />
+        )}
         <IconButton
           {...getButtonProps(actions.delete)}
           icon="trash-outline"

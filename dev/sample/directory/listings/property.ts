@@ -1,4 +1,3 @@
-import { EVERY_DAY, SATURDAY_TO_THURSDAY } from '../openingDays';
 import { SAMPLE_PROVIDER_ID, type SampleListing } from '../sampleListing';
 
 export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
@@ -11,7 +10,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'উঁচু ভিটি জমি, এখনই বাড়ি করা যাবে। সামনে ১৬ ফুট রাস্তা ও বিদ্যুতের লাইন; নামজারি ও খাজনা হালনাগাদ।',
     locality: 'baburhat',
     street: 'কলেজের পেছনে',
-    hours: [{ days: EVERY_DAY, open: '09:00', close: '19:00' }],
     priceBDT: 4200000,
     illustrations: ['land'],
     attrs: {
@@ -29,7 +27,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'সেচ প্রকল্পের ভেতরে তিন ফসলি জমি। একক মালিকানা, সব কাগজ দেখে নিতে পারবেন।',
     locality: 'rupsha',
     street: 'জমিদারবাড়ির দক্ষিণের মাঠ',
-    hours: [{ days: EVERY_DAY, open: '08:00', close: '20:00' }],
     priceBDT: 1250000,
     illustrations: ['land'],
     attrs: {
@@ -47,7 +44,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'রাস্তার দিকে ৪৫ ফুট মুখ, সীমানাপ্রাচীর দেওয়া। মার্কেট বা গুদামের উপযোগী; দাম আলোচনা করা যাবে।',
     locality: 'aliganj',
     street: 'কুমিল্লা সড়ক',
-    hours: [{ days: SATURDAY_TO_THURSDAY, open: '10:00', close: '18:00' }],
     priceBDT: 11500000,
     attrs: {
       offerType: 'sale',
@@ -82,7 +78,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'দক্ষিণমুখী ফ্ল্যাটে দুটি বারান্দা, লিফট ও লাইনের গ্যাস আছে। স্কুল ও বাজার হাঁটাপথে; দুই মাসের ভাড়া অগ্রিম।',
     locality: 'missionRoad',
     street: 'শান্তি নিবাস, ৪র্থ তলা',
-    hours: [{ days: EVERY_DAY, open: '10:00', close: '19:00' }],
     priceBDT: 14000,
     priceUnit: 'perMonth',
     illustrations: ['apartment', 'livingRoom'],
@@ -104,7 +99,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'ছাত্র বা চাকরিজীবীর জন্য বাথরুমসহ আলাদা রুম। পানি ও ওয়াই-ফাই ভাড়ার মধ্যেই; রাত ১১টায় গেট বন্ধ হয়।',
     locality: 'kalibari',
     street: 'নাজিরপাড়া',
-    hours: [{ days: EVERY_DAY, open: '09:00', close: '21:00' }],
     priceBDT: 3500,
     priceUnit: 'perMonth',
     attrs: {
@@ -125,7 +119,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'নতুন ভবনে পার্কিং, লিফট ও জেনারেটরসহ কোনার ফ্ল্যাট। ব্যাংকঋণের সব কাগজ প্রস্তুত।',
     locality: 'shologhar',
     street: 'মেঘনা টাওয়ার, ৬ষ্ঠ তলা',
-    hours: [{ days: SATURDAY_TO_THURSDAY, open: '10:00', close: '18:00' }],
     priceBDT: 5800000,
     illustrations: ['livingRoom'],
     attrs: {
@@ -145,7 +138,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'টাইলস করা আলো-বাতাসের বাসা, ছোট পরিবারের উপযোগী। আলাদা প্রিপেইড মিটার ও ছাদ ব্যবহারের সুবিধা।',
     locality: 'hajiganjBazar',
     street: 'মকিমাবাদ, ৩য় তলা',
-    hours: [{ days: EVERY_DAY, open: '09:00', close: '20:00' }],
     priceBDT: 8500,
     priceUnit: 'perMonth',
     attrs: {
@@ -166,7 +158,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'প্রাচীরঘেরা বাড়িতে আম ও নারকেল গাছ, গভীর নলকূপ এবং গাড়ি রাখার জায়গা আছে। আগামী মাস থেকে খালি।',
     locality: 'faridganjBazar',
     street: 'কাছিয়াড়া',
-    hours: [{ days: EVERY_DAY, open: '09:00', close: '18:00' }],
     priceBDT: 9000,
     priceUnit: 'perMonth',
     illustrations: ['house'],
@@ -188,7 +179,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'চারতলার ভিত্তির ওপর দোতলা সম্পূর্ণ। নিচতলা ভাড়া দেওয়া আছে; মালিক বিদেশে যাচ্ছেন বলে বিক্রি।',
     locality: 'kachuaBazar',
     street: 'কোয়া সড়ক',
-    hours: [{ days: EVERY_DAY, open: '10:00', close: '18:00' }],
     priceBDT: 9500000,
     attrs: {
       offerType: 'sale',
@@ -207,7 +197,6 @@ export const PROPERTY_LISTINGS: SampleListing<'property'>[] = [
       'বাজার থেকে পাঁচ মিনিটের পথ। আলাদা রান্নাঘর, মোটরের পানি ও সবজি চাষের একটু জায়গা আছে।',
     locality: 'chhengarchar',
     street: 'ঠাকুরচর সড়ক',
-    hours: [{ days: EVERY_DAY, open: '09:00', close: '19:00' }],
     priceBDT: 4500,
     priceUnit: 'perMonth',
     attrs: {
