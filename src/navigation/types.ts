@@ -52,7 +52,7 @@ export type ScreenProps<Name extends keyof RootStackParamList> =
 
 /** The stack screens of one feature, keyed by the route names of its param list. */
 export type FeatureRoutes<ParamList> = {
-  [Name in keyof ParamList & keyof RootStackParamList]?: {
+  [Name in keyof ParamList & keyof RootStackParamList]: {
     component: ComponentType<ScreenProps<Name>>;
     /** The path after `mohona://` that opens the screen. */
     link?: string | PathConfig<object>;

@@ -4,6 +4,7 @@ import { FormScrollView } from '../../components/form/FormScrollView';
 import { Column } from '../../components/Layout';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { hasErrorCode } from '../../domain/callables/AppError';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatter } from '../../i18n/useFormatter';
 import { OfflineBanner } from './OfflineBanner';
@@ -47,7 +48,11 @@ export function FormScreen({
           <ErrorNotice error={mutation.error} />
           {summary}
           <Button
-            label={mutation.error ? t('common.retry') : submitLabel}
+            label={
+              hasErrorCode(mutation.error, 'common.network')
+                ? t('common.retry')
+                : submitLabel
+            }
             isLoading={formState.isSubmitting || mutation.isPending}
             isDisabled={!isOnline || !!disabledReason}
             onPress={onSubmit}
