@@ -2,9 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 
-/** A longer value takes a whole row. */
-const MAX_HALF_WIDTH_LENGTH = 32;
-
 export interface Fact {
   label: string;
   /** A fact without a value is not shown. */
@@ -20,13 +17,7 @@ export function FactGrid({ facts }: { facts: Fact[] }) {
       {facts.map(
         ({ label, value }) =>
           !!value && (
-            <View
-              key={label}
-              style={[
-                styles.fact,
-                value.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidth,
-              ]}
-            >
+            <View key={label} style={styles.fact}>
               <AppText variant="caption" color="textCaption">
                 {label}
               </AppText>
@@ -48,10 +39,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.screen,
   },
+  // A fact that does not fit in half a row takes a whole one.
   fact: {
-    width: '50%',
+    minWidth: '50%',
+    maxWidth: '100%',
     paddingHorizontal: 6,
     paddingVertical: spacing.xs + 1,
   },
-  fullWidth: { width: '100%' },
 });

@@ -1,10 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+
+/** At the default text size. With less room, the action moves below the message. */
+const MIN_MESSAGE_WIDTH = 170;
 
 interface NoticeProps {
   message: string;
@@ -20,13 +23,14 @@ export function Notice({
   action,
   isError,
 }: NoticeProps) {
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row
       wrap
       justify="flex-end"
       style={[styles.notice, isError && styles.error]}
     >
-      <Row style={styles.content}>
+      <Row style={[styles.content, { flexBasis }]}>
         <Icon
           name={icon}
           size={20}
@@ -83,6 +87,6 @@ const styles = StyleSheet.create({
     borderColor: colors.dangerBorder,
     backgroundColor: colors.dangerTint,
   },
-  content: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.md },
+  content: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   message: { flex: 1 },
 });
