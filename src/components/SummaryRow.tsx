@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
+
+/** In points at the default text size. With less room, the text moves below the picture. */
+const MIN_INLINE_WIDTH = 220;
 
 interface SummaryRowProps {
   leading?: ReactNode;
@@ -31,10 +34,13 @@ export function SummaryRow({
   hasChevron,
   onPress,
 }: SummaryRowProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const contentStyle = [styles.content, isStacked && styles.stacked];
   const content = (
     <>
       {leading}
-      <Column fill>
+      <Column fill style={isStacked && styles.stackedText}>
         <AppText variant="subheading">{title}</AppText>
         {!!subtitle && (
           <AppText variant="caption" color="textCaption">
@@ -44,7 +50,7 @@ export function SummaryRow({
         {children}
       </Column>
       {accessory}
-      {hasChevron && (
+      {hasChevron && !isStacked && (
         <Icon name="chevron-forward" size={18} color={colors.textCaption} />
       )}
     </>
@@ -52,15 +58,11 @@ export function SummaryRow({
   return (
     <Row>
       {onPress ? (
-        <Touchable
-          onPress={onPress}
-          hitSlop={spacing.sm}
-          style={styles.content}
-        >
+        <Touchable onPress={onPress} hitSlop={spacing.sm} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </Row>
@@ -76,4 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  stacked: { flexWrap: 'wrap' },
+  stackedText: { minWidth: '100%' },
 });

@@ -1,10 +1,22 @@
 import type { ListingSummary } from '../listingIndex/summary';
-import { matchNames } from '../search/matchNames';
+import { createListingSearch } from '../search/listingSearch';
+import { parseQuery } from '../search/query';
 import { normalizePhone } from '../text/phone';
 
 const PARTIAL_PHONE_PATTERN = /^\d{4,}$/;
 
-/** Returns the ids of the summaries whose phone contains `query`, or whose title matches it. */
+function findCompleteMatches(
+  summaries: readonly ListingSummary[],
+  query: string,
+): ListingSummary[] {
+  const results = createListingSearch(summaries, []).findListings(
+    parseQuery(query),
+    { areaIds: [] },
+  );
+  return results.isPartial ? [] : results.summaries;
+}
+
+/** Returns the ids of the summaries whose phone contains `query`, or whose search keys match it. */
 export function findListingIds(
   summaries: readonly ListingSummary[],
   query: string,
@@ -12,6 +24,6 @@ export function findListingIds(
   const digits = normalizePhone(query);
   const matches = PARTIAL_PHONE_PATTERN.test(digits)
     ? summaries.filter(({ phone }) => phone.includes(digits))
-    : matchNames(summaries, query, ({ title }) => [title]);
+    : findCompleteMatches(summaries, query);
   return matches.map(({ id }) => id);
 }

@@ -1,9 +1,9 @@
-import type { ListingSummary } from '../../../src/domain/listingIndex/summary';
 import * as attributes from '../../../src/domain/listings/attributes';
 import { splitAmount } from '../../../src/domain/posting/amountParts';
 import { coordinatesTextSchema } from '../../../src/domain/posting/coordinatesText';
 import { findListingIds } from '../../../src/domain/posting/findListingIds';
 import { listing as labels } from '../../../src/i18n/en/listing';
+import { buildSummary } from '../../support/summaries';
 
 it.each([
   [0, ''],
@@ -40,7 +40,7 @@ describe('findListingIds', () => {
   const summaries = [
     { id: 'pharmacy', title: 'Meghna Pharmacy', phone: '01000000021' },
     { id: 'hotel', title: 'River Hotel', phone: '01000000022' },
-  ] as ListingSummary[];
+  ].map(fields => buildSummary(fields));
 
   it.each(['meghna', '0021', '+৮৮০ ১০০০-০০০০২১'])(
     'finds a listing by "%s"',
