@@ -14,5 +14,6 @@ runCommand(async () => {
     smsGateway: ports.smsGateway,
   });
   await Promise.all([launchEmulators(), startPreviewServer()]);
-  return runProcess('jest', process.argv.slice(2));
+  // The preview build has set NODE_ENV to production in this process.
+  return runProcess('jest', process.argv.slice(2), { NODE_ENV: 'test' });
 });
