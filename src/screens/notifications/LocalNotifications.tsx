@@ -15,6 +15,8 @@ import { usePlatformAdapters } from '../../platform/PlatformContext';
 
 /** An older notification appears only under the bell. */
 const MAX_ALERT_AGE_MS = DAY_MS;
+/** Lets a screen that shows the subject, such as an open chat, mark the notification as seen first. */
+const ALERT_DELAY_MS = 500;
 
 /** The `createdAt` of each unseen notification that this phone has processed, by id. */
 const PROCESSED_VERSIONS: StoredValue<Record<string, number>> = {
@@ -70,9 +72,14 @@ export function LocalNotifications() {
   });
 
   useEffect(() => {
-    if (unseenNotifications) {
-      syncAlerts(unseenNotifications);
+    if (!unseenNotifications) {
+      return;
     }
+    const timer = setTimeout(
+      () => syncAlerts(unseenNotifications),
+      ALERT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
   }, [unseenNotifications]);
 
   return null;

@@ -129,6 +129,16 @@ describe('a local notification', () => {
     await waitForAlerts(app, ['Meghna Pharmacy']);
   });
 
+  it('is not shown while its subject is on screen', async () => {
+    const app = await renderApp({ user, link: 'my-listings' });
+    await createNotification(user, LISTING_APPROVAL);
+    await waitForUnseenCount(0);
+
+    await createNotification(user);
+
+    await waitForAlerts(app, ['Dr. Rahman']);
+  });
+
   it('links to a registered screen for every topic', async () => {
     const { adapters } = await renderApp();
     const { config } = createLinking(adapters.notifications);
