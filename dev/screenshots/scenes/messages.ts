@@ -3,6 +3,7 @@ import type { Scene, SceneContext } from '../scene';
 
 const LIST_PATH = 'activity?tab=messages';
 const THREAD_PATH = 'threads/thread-hotel';
+const TEMPORARY_THREAD_PATH = 'threads/temporary';
 
 function openMenu({ press, t }: SceneContext) {
   return press(t('messages.conversation.options'));
@@ -24,6 +25,20 @@ async function simulateAgentTyping({ page, t }: SceneContext) {
   await page.getByText(t('messages.presence.typing')).waitFor();
 }
 
+/** Deletes a temporary thread while it is open, which ends its listener with an error. */
+async function simulateListenerError({ page, t }: SceneContext) {
+  const reference = db.doc(TEMPORARY_THREAD_PATH);
+  const template = await db.doc(THREAD_PATH).get();
+  await reference.set({
+    ...template.data(),
+    lastAt: null,
+    unreadMemberIds: [],
+  });
+  await page.getByLabel(t('messages.composer.placeholder')).waitFor();
+  await reference.delete();
+  await page.getByText(t('messages.reconnecting')).waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'list', path: LIST_PATH, login: 'resident' },
   { name: 'list-provider', path: LIST_PATH, login: 'provider' },
@@ -36,6 +51,28 @@ export const scenes: Scene[] = [
     network: 'offline',
     act: ({ fill, t }) =>
       fill(t('messages.composer.placeholder'), 'আপনাকেও ধন্যবাদ।'),
+  },
+  {
+    name: 'chat-loading',
+    path: 'support/chat',
+    login: 'resident',
+    network: 'stalled',
+  },
+  {
+    name: 'chat-error',
+    path: 'support',
+    login: 'resident',
+    async act({ page, press, t }) {
+      await page.context().setOffline(true);
+      await press(t('messages.support.openChat'));
+      await page.getByText(t('common.loadFailed')).waitFor();
+    },
+  },
+  {
+    name: 'chat-reconnecting',
+    path: TEMPORARY_THREAD_PATH,
+    login: 'resident',
+    act: simulateListenerError,
   },
   {
     name: 'chat-new',

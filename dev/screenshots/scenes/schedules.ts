@@ -43,6 +43,21 @@ async function confirmDeletion({ press, t }: SceneContext) {
   await press(t('moderation.editor.confirmDelete'));
 }
 
+/** The cache entry keeps its header, so the app downloads no replacement. */
+function restartWithoutDepartures({ page }: SceneContext) {
+  return page.evaluate(path => {
+    const storageItems = Object.fromEntries(
+      Object.entries<string>(localStorage).map(([key, entry]) => [
+        key,
+        key.startsWith('cache:departures:')
+          ? entry.replace(/\n.*/, '\n[]')
+          : entry,
+      ]),
+    );
+    return window.restartPreview({ path, device: {}, storageItems });
+  }, BUS_PATH);
+}
+
 export const scenes: Scene[] = [
   { name: 'launch', path: LAUNCH_PATH, device: morning },
   {
@@ -85,6 +100,7 @@ export const scenes: Scene[] = [
     device: morning,
     network: 'offline',
   },
+  { name: 'no-timetable', path: BUS_PATH, act: restartWithoutDepartures },
   { name: 'loading', path: 'schedules', network: 'stalled' },
   { name: 'error', path: 'schedules', network: 'unreachable' },
   {
