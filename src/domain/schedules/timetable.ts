@@ -38,6 +38,14 @@ export function getDayOffsets(times: readonly ClockTime[]): number[] {
   });
 }
 
+/** Returns the number of days between the service date and the call at `stopId`. */
+export function getStopDayOffset(
+  { stopIds, times }: Pick<Departure, 'stopIds' | 'times'>,
+  stopId: string,
+): number {
+  return getDayOffsets(times)[stopIds.indexOf(stopId)] ?? 0;
+}
+
 /** Returns the instant at each stop for the run of `serviceDate`. */
 export function getStopTimes(
   { times }: Pick<Departure, 'times'>,

@@ -10,7 +10,7 @@ import type { Departure, Stop } from './schedule';
 import {
   connectsStops,
   findTrip,
-  getDayOffsets,
+  getStopDayOffset,
   type StopPair,
   type Trip,
 } from './timetable';
@@ -26,8 +26,7 @@ function listTripsOn(
 ): Trip[] {
   return departures
     .flatMap(departure => {
-      const originIndex = departure.stopIds.indexOf(stopPair.originStopId);
-      const dayOffset = getDayOffsets(departure.times)[originIndex] ?? 0;
+      const dayOffset = getStopDayOffset(departure, stopPair.originStopId);
       const serviceDate = addDays(date, -dayOffset);
       return findTrip(departure, { ...stopPair, serviceDate }) ?? [];
     })

@@ -7,7 +7,6 @@ export const messages: typeof english = {
   list: {
     emptyTitle: 'এখনো কোনো বার্তা নেই',
     emptyHint: 'কিছু জানতে চাইলে যেকোনো পোস্ট খুলে ‘বার্তা’ চাপুন।',
-    browse: 'সেবাগুলো দেখুন',
     ownMessage: 'আপনি: {{body}}',
   },
   conversation: {

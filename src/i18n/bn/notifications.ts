@@ -8,7 +8,6 @@ export const notifications: typeof english = {
   markAllSeen: 'সব দেখা হয়েছে',
   empty: 'এখনো কোনো নোটিফিকেশন নেই',
   emptyHint: 'আপনার বুকিং, পোস্ট ও মেসেজের খবর এখানে পাবেন।',
-  browseServices: 'সেবাগুলো দেখুন',
   smsFooter: 'মোহনা অ্যাপে দেখুন।',
   titles: {
     bookingRequested: 'নতুন বুকিংয়ের অনুরোধ',

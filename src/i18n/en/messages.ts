@@ -5,7 +5,6 @@ export const messages = {
   list: {
     emptyTitle: 'No messages yet',
     emptyHint: 'Open a listing and tap Message to ask its owner a question.',
-    browse: 'Browse services',
     ownMessage: 'You: {{body}}',
   },
   conversation: {

@@ -6,7 +6,6 @@ export const notifications = {
   markAllSeen: 'Mark all as read',
   empty: 'No notifications yet',
   emptyHint: 'News of your bookings, listings and messages appears here.',
-  browseServices: 'Browse services',
   smsFooter: 'See the Mohona app.',
   titles: {
     bookingRequested: 'New booking request',

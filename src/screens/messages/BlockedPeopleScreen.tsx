@@ -11,78 +11,66 @@ import {
   listBlocksContract,
   type BlockSummary,
 } from '../../domain/blocks/contracts';
-import { useCallableMutation, useCallableQuery } from '../../hooks/useCallable';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useCallableQuery } from '../../hooks/useCallable';
+import { useCallableAction } from '../../hooks/useCallableAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { MEMBER_CONTRACTS } from '../matrimony/useInterestMutation';
 
-function BlockList() {
+function BlockCard({ block }: { block: BlockSummary }) {
   const { t, formatTimeAgo } = useFormatter();
-  const { showToast, showError, requestConfirmation } = useDialogs();
   const now = useNow();
   const isOnline = useIsOnline();
-  const blocksQuery = useCallableQuery(listBlocksContract, {});
-  const deletion = useCallableMutation(deleteBlockContract, {
-    invalidates: [listBlocksContract],
-    onSuccess: () => showToast(t('messages.block.unblocked')),
-    onError: showError,
+  const { publicId, scope, label: name, createdAt } = block;
+  const { performAction, isPending } = useCallableAction(deleteBlockContract, {
+    successMessage: t('messages.block.unblocked'),
+    invalidates: [listBlocksContract, ...MEMBER_CONTRACTS],
   });
+  const confirmation = {
+    title: t('messages.blockedPeople.confirmTitle', { name }),
+    message: t(`messages.blockedPeople.consequences.${scope}`),
+    confirmLabel: t('messages.block.unblock'),
+  };
 
-  async function confirmUnblock({ publicId, scope, label }: BlockSummary) {
-    const isConfirmed = await requestConfirmation({
-      title: t('messages.blockedPeople.confirmTitle', { name: label }),
-      message: t(`messages.blockedPeople.consequences.${scope}`),
-      confirmLabel: t('messages.block.unblock'),
-    });
-    if (isConfirmed) {
-      deletion.mutate({ publicId });
-    }
-  }
+  return (
+    <Card>
+      <SummaryRow
+        leading={
+          <Avatar name={name} tone={scope === 'chat' ? 'sky' : 'pink'} />
+        }
+        title={name}
+        subtitle={joinDetails(
+          t(`messages.blockedPeople.scopes.${scope}`),
+          formatTimeAgo(createdAt, now),
+        )}
+      />
+      <Button
+        label={t('messages.block.unblock')}
+        accessibilityLabel={t('messages.blockedPeople.unblockLabel', { name })}
+        variant="secondary"
+        isCompact
+        isLoading={isPending}
+        isDisabled={!isOnline}
+        onPress={() => performAction({ publicId }, confirmation)}
+      />
+    </Card>
+  );
+}
 
-  function renderBlock(block: BlockSummary) {
-    return (
-      <Card>
-        <SummaryRow
-          leading={
-            <Avatar
-              name={block.label}
-              tone={block.scope === 'chat' ? 'sky' : 'pink'}
-            />
-          }
-          title={block.label}
-          subtitle={joinDetails(
-            t(`messages.blockedPeople.scopes.${block.scope}`),
-            formatTimeAgo(block.createdAt, now),
-          )}
-        />
-        <Button
-          label={t('messages.block.unblock')}
-          accessibilityLabel={t('messages.blockedPeople.unblockLabel', {
-            name: block.label,
-          })}
-          variant="secondary"
-          isCompact
-          isLoading={
-            deletion.isPending && deletion.variables.publicId === block.publicId
-          }
-          isDisabled={!isOnline}
-          onPress={() => confirmUnblock(block)}
-        />
-      </Card>
-    );
-  }
-
+function BlockList() {
+  const { t } = useFormatter();
+  const blocksQuery = useCallableQuery(listBlocksContract, {});
   return (
     <AsyncContent state={blocksQuery}>
       {({ blocks }) => (
         <CardList
           items={blocks}
           getKey={block => block.publicId}
-          renderItem={renderBlock}
+          renderItem={block => <BlockCard key={block.publicId} block={block} />}
           onRefresh={blocksQuery.refetch}
           empty={
             <EmptyState

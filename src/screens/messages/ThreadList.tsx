@@ -31,7 +31,7 @@ export function ThreadList({ user }: { user: User }) {
               title={t('messages.list.emptyTitle')}
               message={t('messages.list.emptyHint')}
               action={{
-                label: t('messages.list.browse'),
+                label: t('services.browse'),
                 onPress: () =>
                   navigation.navigate('Tabs', { screen: 'Services' }),
               }}

@@ -82,7 +82,7 @@ export function NotificationList({ uid }: { uid: string }) {
               title={t('notifications.empty')}
               message={t('notifications.emptyHint')}
               action={{
-                label: t('notifications.browseServices'),
+                label: t('services.browse'),
                 onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
               }}
             />

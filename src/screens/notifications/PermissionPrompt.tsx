@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useFormatter } from '../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../platform/PlatformContext';
 import type { PermissionStatus } from '../../platform/types';
@@ -10,10 +9,7 @@ import type { PermissionStatus } from '../../platform/types';
 export function PermissionPrompt() {
   const { t } = useFormatter();
   const { notifications } = usePlatformAdapters();
-  const isForeground = useStore(
-    useRuntime().connection,
-    state => state.isForeground,
-  );
+  const isForeground = useIsForeground();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   // The user may have changed the permission in the system settings.

@@ -47,26 +47,13 @@ export function ConversationMenu({
 }: ConversationMenuProps) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
-  const { requestConfirmation } = useDialogs();
   const requireAccount = useRequireAccount();
-  const block = usePartnerBlock();
+  const { toggleBlock, isPending } = usePartnerBlock(
+    threadId,
+    isPartnerBlocked,
+  );
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-
-  async function toggleBlock() {
-    closeSheet();
-    const isConfirmed =
-      isPartnerBlocked ||
-      (await requestConfirmation({
-        title: t('messages.block.confirmTitle'),
-        message: t('messages.block.consequence'),
-        confirmLabel: t('messages.block.confirm'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      block.mutate({ threadId, isBlocked: !isPartnerBlocked });
-    }
-  }
 
   async function startReport() {
     closeSheet();
@@ -80,7 +67,7 @@ export function ConversationMenu({
       <IconButton
         icon="ellipsis-vertical"
         label={t('messages.conversation.options')}
-        isLoading={block.isPending}
+        isLoading={isPending}
         onPress={() => setOpenSheet('menu')}
       />
       {openSheet === 'menu' && (
@@ -105,7 +92,10 @@ export function ConversationMenu({
                   ? 'messages.block.unblock'
                   : 'messages.block.action',
               )}
-              onPress={toggleBlock}
+              onPress={() => {
+                closeSheet();
+                toggleBlock();
+              }}
             />
             <MenuRow
               icon="flag"

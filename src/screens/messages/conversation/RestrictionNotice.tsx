@@ -1,8 +1,25 @@
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import type { SendRestriction } from '../../../domain/messages/thread';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { usePartnerBlock } from './usePartnerBlock';
+
+function UnblockButton({ threadId }: { threadId: string }) {
+  const { t } = useFormatter();
+  const isOnline = useIsOnline();
+  const { toggleBlock, isPending } = usePartnerBlock(threadId, true);
+  return (
+    <Button
+      label={t('messages.block.unblock')}
+      variant="secondary"
+      isCompact
+      isLoading={isPending}
+      isDisabled={!isOnline}
+      onPress={toggleBlock}
+    />
+  );
+}
 
 interface RestrictionNoticeProps {
   restriction: SendRestriction;
@@ -15,18 +32,11 @@ export function RestrictionNotice({
   threadId,
 }: RestrictionNoticeProps) {
   const { t } = useFormatter();
-  const block = usePartnerBlock();
   return (
     <>
       <Notice message={t(`messages.restrictions.${restriction}`)} />
       {restriction === 'blockedByUser' && !!threadId && (
-        <Button
-          label={t('messages.block.unblock')}
-          variant="secondary"
-          isCompact
-          isLoading={block.isPending}
-          onPress={() => block.mutate({ threadId, isBlocked: false })}
-        />
+        <UnblockButton threadId={threadId} />
       )}
     </>
   );

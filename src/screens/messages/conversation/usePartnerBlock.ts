@@ -1,18 +1,35 @@
 import { listBlocksContract } from '../../../domain/blocks/contracts';
 import { setPartnerBlockedContract } from '../../../domain/messages/contracts';
-import { useCallableMutation } from '../../../hooks/useCallable';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useCallableAction } from '../../../hooks/useCallableAction';
 import { useFormatter } from '../../../i18n/useFormatter';
 
-export function usePartnerBlock() {
+/** `toggleBlock` asks before it blocks, and unblocks at once. */
+export function usePartnerBlock(threadId: string, isPartnerBlocked: boolean) {
   const { t } = useFormatter();
-  const { showToast, showError } = useDialogs();
-  return useCallableMutation(setPartnerBlockedContract, {
-    invalidates: [listBlocksContract],
-    onSuccess: (_result, { isBlocked }) =>
-      showToast(
-        t(isBlocked ? 'messages.block.blocked' : 'messages.block.unblocked'),
+  const { performAction, isPending } = useCallableAction(
+    setPartnerBlockedContract,
+    {
+      successMessage: t(
+        isPartnerBlocked
+          ? 'messages.block.unblocked'
+          : 'messages.block.blocked',
       ),
-    onError: showError,
-  });
+      invalidates: [listBlocksContract],
+    },
+  );
+  const confirmation = {
+    title: t('messages.block.confirmTitle'),
+    message: t('messages.block.consequence'),
+    confirmLabel: t('messages.block.confirm'),
+    isDestructive: true,
+  };
+
+  function toggleBlock() {
+    void performAction(
+      { threadId, isBlocked: !isPartnerBlocked },
+      isPartnerBlocked ? undefined : confirmation,
+    );
+  }
+
+  return { toggleBlock, isPending };
 }

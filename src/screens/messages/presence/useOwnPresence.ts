@@ -1,22 +1,20 @@
 import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSession } from '../../../hooks/useSession';
 import type { PresenceChannel } from '../../../services/messages/presence';
 import { createPresencePublisher } from '../../../services/messages/presencePublisher';
-import { selectIsOnline } from '../../../stores/connectionStore';
 
 /**
  * Shows the user as online in `channel` while the app is connected and in the
  * foreground. Returns the function that reports typing.
  */
 export function useOwnPresence(channel: PresenceChannel | null) {
-  const { clients, connection, adapters } = useRuntime();
+  const { clients, adapters } = useRuntime();
   const { uid } = useSession();
-  const isActive = useStore(
-    connection,
-    state => state.isForeground && selectIsOnline(state),
-  );
+  const isForeground = useIsForeground();
+  const isActive = useIsOnline() && isForeground;
   const { threadId = null, side } = channel ?? {};
 
   const publisher = useMemo(
