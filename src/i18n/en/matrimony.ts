@@ -133,7 +133,7 @@ export const matrimony = {
     birthDate: 'Birth date, seen only by you',
     phoneAudience: 'Your number shows',
     photoAudience: 'Your photo shows',
-    acceptedOnly: 'After acceptance',
+    acceptedOnly: 'Once accepted',
     allMembers: 'To all members',
   },
   form: {

@@ -19,6 +19,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRequestId } from '../../hooks/useRequestId';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { AreaField } from '../common/AreaField';
@@ -31,6 +32,7 @@ export function BloodRequestFormScreen({
 }: ScreenProps<'BloodRequestForm'>) {
   const { t } = useFormatter();
   const now = useNow();
+  const { user } = useSession();
   const idempotencyKey = useRequestId();
   const requireAccount = useRequireAccount();
   const { showToast } = useDialogs();
@@ -40,7 +42,7 @@ export function BloodRequestFormScreen({
       bloodGroup: route.params?.bloodGroup,
       units: '',
       hospital: '',
-      area: useCurrentAreaId() ?? undefined,
+      area: useCurrentAreaId() ?? user?.area,
       neededDate: getDhakaDate(now),
       neededTime: '',
     },

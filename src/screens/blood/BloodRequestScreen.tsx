@@ -16,7 +16,7 @@ import { RequesterContact, ResponderList } from './RequestContacts';
 import { RequesterActions } from './RequesterActions';
 import { RequestOverview } from './RequestOverview';
 import { ShareRequestButton } from './ShareRequestButton';
-import { REQUEST_CONTRACTS } from './useRequestMutation';
+import { REQUEST_CONTRACTS } from './requestContracts';
 
 export function BloodRequestScreen({
   route,

@@ -3,12 +3,14 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useCurrentAreaId } from '../../hooks/useLocation';
+import { useRefetchOnNotification } from '../../hooks/useRefetchOnNotification';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { DonorProfileTab } from './DonorProfileTab';
 import type { DonorFilter } from './DonorFilters';
 import { DonorsTab } from './DonorsTab';
+import { REQUEST_CONTRACTS } from './requestContracts';
 import { RequestsTab } from './RequestsTab';
 import { useOpenRequests } from './useOpenRequests';
 
@@ -18,6 +20,7 @@ export function BloodScreen({ route, navigation }: ScreenProps<'Blood'>) {
   const [chosenFilter, setChosenFilter] = useState<DonorFilter | null>(null);
   const filter = chosenFilter ?? { area: currentAreaId };
   const openRequests = useOpenRequests();
+  useRefetchOnNotification('blood', REQUEST_CONTRACTS);
   const tabs = [
     { value: 'donors', label: t('blood.tabs.donors') },
     {

@@ -6,6 +6,7 @@ import {
   type BloodRequestDetail,
 } from '../../domain/blood/contracts';
 import { findResponseError } from '../../domain/blood/donor';
+import { useCallableAction } from '../../hooks/useCallableAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useOwnDocument } from '../../hooks/useOwnDocument';
@@ -13,7 +14,7 @@ import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { subscribeToDonorProfile } from '../../services/blood';
-import { useRequestMutation } from './useRequestMutation';
+import { REQUEST_CONTRACTS } from './requestContracts';
 
 const CONTRACTS = {
   respond: respondToBloodRequestContract,
@@ -29,10 +30,10 @@ function ResponseButton({
 }) {
   const { t } = useFormatter();
   const isOnline = useIsOnline();
-  const { confirmMutation, isPending } = useRequestMutation(
-    CONTRACTS[action],
-    t(`blood.${action}.done`),
-  );
+  const { performAction, isPending } = useCallableAction(CONTRACTS[action], {
+    successMessage: t(`blood.${action}.done`),
+    invalidates: REQUEST_CONTRACTS,
+  });
   const confirmation = {
     title: t(`blood.${action}.title`),
     message: t(`blood.${action}.message`),
@@ -46,7 +47,7 @@ function ResponseButton({
       variant={action === 'respond' ? 'danger' : 'secondary'}
       isLoading={isPending}
       isDisabled={!isOnline}
-      onPress={() => confirmMutation({ requestId }, confirmation)}
+      onPress={() => performAction({ requestId }, confirmation)}
     />
   );
 }

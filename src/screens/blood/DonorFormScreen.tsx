@@ -1,8 +1,6 @@
-import { AsyncContent } from '../../components/AsyncContent';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateField } from '../../components/form/DateTimeFields';
 import { SwitchField } from '../../components/form/SwitchField';
-import { Screen } from '../../components/Screen';
 import type { User } from '../../domain/accounts/user';
 import {
   createDonorFormSchema,
@@ -16,17 +14,15 @@ import { useNow } from '../../hooks/useNow';
 import { useOwnDocument } from '../../hooks/useOwnDocument';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import {
   saveDonorProfile,
   subscribeToDonorProfile,
 } from '../../services/blood';
-import { AccountGate } from '../common/AccountGate';
 import { AreaField } from '../common/AreaField';
 import { FormScreen } from '../common/FormScreen';
-import { OfflineBanner } from '../common/OfflineBanner';
+import { OwnProfileLoader } from '../common/OwnProfileLoader';
 import { BloodGroupField } from './BloodGroupGrid';
 import { useDonorMutation } from './useDonorMutation';
 
@@ -121,16 +117,14 @@ function DonorForm({
 
 export function DonorFormScreen() {
   const { t } = useFormatter();
-  const { user } = useSession();
-  const profile = useOwnDocument(subscribeToDonorProfile);
-  if (user && profile.data !== undefined) {
-    return <DonorForm user={user} profile={profile.data} />;
-  }
   return (
-    <Screen title={t('blood.profile.title')} banner={<OfflineBanner />}>
-      <AccountGate icon="water" message={t('blood.intro.message')}>
-        {() => <AsyncContent state={profile}>{() => null}</AsyncContent>}
-      </AccountGate>
-    </Screen>
+    <OwnProfileLoader
+      state={useOwnDocument(subscribeToDonorProfile)}
+      title={t('blood.profile.title')}
+      icon="water"
+      message={t('blood.intro.message')}
+    >
+      {(user, profile) => <DonorForm user={user} profile={profile} />}
+    </OwnProfileLoader>
   );
 }

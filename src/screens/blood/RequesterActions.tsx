@@ -4,20 +4,24 @@ import {
   closeBloodRequestContract,
   type BloodRequestDetail,
 } from '../../domain/blood/contracts';
+import { useCallableAction } from '../../hooks/useCallableAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useRequestMutation } from './useRequestMutation';
+import { REQUEST_CONTRACTS } from './requestContracts';
 
 export function RequesterActions({ request }: { request: BloodRequestDetail }) {
   const { t } = useFormatter();
   const isOnline = useIsOnline();
-  const { confirmMutation, isPending } = useRequestMutation(
+  const { performAction, isPending } = useCallableAction(
     closeBloodRequestContract,
-    t('blood.close.done'),
+    {
+      successMessage: t('blood.close.done'),
+      invalidates: REQUEST_CONTRACTS,
+    },
   );
 
   function closeRequest(status: 'fulfilled' | 'closed') {
-    void confirmMutation(
+    void performAction(
       { requestId: request.id, status },
       {
         title: t(`blood.close.${status}.title`),

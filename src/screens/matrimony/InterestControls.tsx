@@ -69,5 +69,5 @@ export function InterestControls({ member }: { member: Member }) {
 }
 
 const styles = StyleSheet.create({
-  hint: { flexGrow: 1, flexBasis: 100 },
+  hint: { flexGrow: 1, flexBasis: 115 },
 });

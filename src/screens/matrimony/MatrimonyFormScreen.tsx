@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { AsyncContent } from '../../components/AsyncContent';
-import { Screen } from '../../components/Screen';
 import type { User } from '../../domain/accounts/user';
 import { saveMatrimonyProfileContract } from '../../domain/matrimony/contracts';
 import {
@@ -16,13 +14,11 @@ import { useNow } from '../../hooks/useNow';
 import { useOwnDocument } from '../../hooks/useOwnDocument';
 import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { subscribeToMatrimonyProfile } from '../../services/matrimony';
-import { AccountGate } from '../common/AccountGate';
 import { FormScreen } from '../common/FormScreen';
-import { OfflineBanner } from '../common/OfflineBanner';
+import { OwnProfileLoader } from '../common/OwnProfileLoader';
 import { ProfileFields } from './ProfileFields';
 import { MEMBER_CONTRACTS } from './useInterestMutation';
 
@@ -92,16 +88,14 @@ function MatrimonyForm({
 
 export function MatrimonyFormScreen() {
   const { t } = useFormatter();
-  const { user } = useSession();
-  const profile = useOwnDocument(subscribeToMatrimonyProfile);
-  if (user && profile.data !== undefined) {
-    return <MatrimonyForm user={user} profile={profile.data} />;
-  }
   return (
-    <Screen title={t('matrimony.form.title')} banner={<OfflineBanner />}>
-      <AccountGate icon="heart" message={t('matrimony.intro.message')}>
-        {() => <AsyncContent state={profile}>{() => null}</AsyncContent>}
-      </AccountGate>
-    </Screen>
+    <OwnProfileLoader
+      state={useOwnDocument(subscribeToMatrimonyProfile)}
+      title={t('matrimony.form.title')}
+      icon="heart"
+      message={t('matrimony.intro.message')}
+    >
+      {(user, profile) => <MatrimonyForm user={user} profile={profile} />}
+    </OwnProfileLoader>
   );
 }

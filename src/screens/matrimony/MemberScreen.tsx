@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { hasErrorCode } from '../../domain/callables/AppError';
 import { getMemberContract } from '../../domain/matrimony/contracts';
 import { useCallableQuery } from '../../hooks/useCallable';
+import { useRefetchOnNotification } from '../../hooks/useRefetchOnNotification';
 import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
@@ -11,6 +12,7 @@ import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { MatrimonyIntro } from './MatrimonyIntro';
 import { MemberDetail } from './MemberDetail';
+import { MEMBER_CONTRACTS } from './useInterestMutation';
 
 export function MemberScreen({
   route,
@@ -22,6 +24,7 @@ export function MemberScreen({
     getMemberContract,
     user && { memberId: route.params.memberId },
   );
+  useRefetchOnNotification('matrimony', MEMBER_CONTRACTS);
   if (query.data) {
     return <MemberDetail member={query.data} onRefresh={query.refetch} />;
   }

@@ -9,6 +9,7 @@ import {
 } from '../../domain/matrimony/contracts';
 import type { MatrimonyProfile } from '../../domain/matrimony/profile';
 import { useCallableMutation } from '../../hooks/useCallable';
+import { useCallableAction } from '../../hooks/useCallableAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -27,7 +28,7 @@ function VisibilitySwitch({ visible }: { visible: boolean }) {
     <SwitchRow
       label={t('matrimony.form.visible')}
       hint={t('matrimony.form.visibleHint')}
-      value={visible}
+      value={mutation.isPending ? mutation.variables.visible : visible}
       isDisabled={!isOnline || mutation.isPending}
       onChange={value => mutation.mutate({ visible: value })}
     />
@@ -37,32 +38,26 @@ function VisibilitySwitch({ visible }: { visible: boolean }) {
 function DeleteProfileButton() {
   const { t } = useFormatter();
   const isOnline = useIsOnline();
-  const { requestConfirmation, showError, showToast } = useDialogs();
-  const deletion = useCallableMutation(deleteMatrimonyProfileContract, {
-    invalidates: MEMBER_CONTRACTS,
-    onSuccess: () => showToast(t('common.deleted')),
-    onError: showError,
-  });
-
-  async function deleteProfile() {
-    const isConfirmed = await requestConfirmation({
-      title: t('matrimony.deletion.title'),
-      message: t('matrimony.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate({});
-    }
-  }
-
+  const { performAction, isPending } = useCallableAction(
+    deleteMatrimonyProfileContract,
+    {
+      successMessage: t('common.deleted'),
+      invalidates: MEMBER_CONTRACTS,
+    },
+  );
+  const confirmation = {
+    title: t('matrimony.deletion.title'),
+    message: t('matrimony.deletion.message'),
+    confirmLabel: t('common.delete'),
+    isDestructive: true,
+  };
   return (
     <Button
       label={t('matrimony.deletion.action')}
       variant="dangerLink"
-      isLoading={deletion.isPending}
+      isLoading={isPending}
       isDisabled={!isOnline}
-      onPress={deleteProfile}
+      onPress={() => performAction({}, confirmation)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActionRow } from '../../components/ActionRow';
+import { listBlocksContract } from '../../domain/blocks/contracts';
 import {
   blockMemberContract,
   reportMemberContract,
@@ -18,7 +19,7 @@ export function SafetyActions({ member }: { member: Member }) {
   const { requestConfirmation, showError, showToast } = useDialogs();
   const [isReporting, setIsReporting] = useState(false);
   const block = useCallableMutation(blockMemberContract, {
-    invalidates: MEMBER_CONTRACTS,
+    invalidates: [listBlocksContract, ...MEMBER_CONTRACTS],
     onSuccess: () => showToast(t('matrimony.block.done')),
     onError: showError,
   });

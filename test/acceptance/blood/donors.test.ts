@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { addDays, getDhakaDate } from '../../../src/domain/time/dhakaTime';
 import { createLanguageFormatter } from '../../../src/i18n/formatter';
 import { createDonor, getDonationTime, seedDonors } from '../../fixtures/blood';
@@ -99,6 +99,25 @@ describe('own donor profile', () => {
     await app.press('O-', 'radio');
 
     await waitFor(() => expect(getCallTargets(app)).toEqual([user.name]));
+  });
+
+  it('keeps the input while the connection is cut during a save, and saves it on reconnection', async () => {
+    const user = await createTestUser();
+    const app = await renderApp({ link: 'blood/edit-profile', user });
+    await app.press('O-', 'radio');
+    await app.press('Anyone', 'radio');
+
+    app.setBackendReachable(false);
+    fireEvent.press(app.getByRole('button', { name: 'Save' }));
+    await app.findByText(/You are offline/);
+    expect(app.getByRole('radio', { name: 'O-' })).toBeChecked();
+    app.setBackendReachable(true);
+
+    await waitFor(async () =>
+      expect(await readRecord(`donorProfiles/${user.id}`)).toMatchObject({
+        bloodGroup: 'O-',
+      }),
+    );
   });
 
   it('requires a choice of who can call', async () => {

@@ -45,6 +45,16 @@ it('acceptance 8: hides the phone until the interest is accepted, then shows it 
   ).toBeOnTheScreen();
 });
 
+it('shows the phone on an open profile once its member accepts', async () => {
+  await performInterestAction(groom, 'send', bride);
+  const app = await openBrideAsGroom();
+  await app.findByText('Waiting for an answer');
+
+  await performInterestAction(bride, 'accept', groom);
+
+  expect(await app.findByText(formatPhone(bride.phone!))).toBeOnTheScreen();
+});
+
 it('calls a member from the accepted interests', async () => {
   await createAcceptedInterest(groom, bride);
   const app = await renderApp({ link: 'matrimony?tab=interests', user: groom });
