@@ -141,6 +141,13 @@ function createSampleBookings(today: IsoDate): SampleBooking[] {
       ageInHours: 3,
       request: { ...createTicket(3, null), departureId: 'launch-meghna-rani' },
     },
+    // These two fill the launch.
+    ...(['owner', 'member'] as const).map((login): SampleBooking => ({
+      login,
+      ageInHours: 9,
+      request: { ...createTicket(6, 'ডেক'), serviceDate: addDays(today, 5) },
+      answer: 'accept',
+    })),
   ];
 }
 
@@ -198,6 +205,16 @@ export async function loadSampleBookings({
       bookingIds: [],
     },
     PROVIDER_ID,
+    now,
+  );
+  await closeDate.run(
+    {
+      resource: { departureId: 'launch-meghna-rani' },
+      date: addDays(today, 5),
+      reason: 'ইঞ্জিন মেরামতের জন্য লঞ্চ চলবে না',
+      bookingIds: [],
+    },
+    'sample-moderator',
     now,
   );
 }

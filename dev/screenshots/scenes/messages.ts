@@ -45,14 +45,6 @@ export const scenes: Scene[] = [
   { name: 'list-empty', path: LIST_PATH, login: 'newcomer' },
   { name: 'chat', path: THREAD_PATH, login: 'resident' },
   {
-    name: 'chat-offline',
-    path: THREAD_PATH,
-    login: 'provider',
-    network: 'offline',
-    act: ({ fill, t }) =>
-      fill(t('messages.composer.placeholder'), 'আপনাকেও ধন্যবাদ।'),
-  },
-  {
     name: 'chat-loading',
     path: 'support/chat',
     login: 'resident',
@@ -114,6 +106,14 @@ export const scenes: Scene[] = [
       await openMenu(context);
       await context.press(context.t('messages.block.action'));
     },
+  },
+  {
+    name: 'chat-offline',
+    path: THREAD_PATH,
+    login: 'provider',
+    network: 'offline',
+    act: ({ fill, t }) =>
+      fill(t('messages.composer.placeholder'), 'আপনাকেও ধন্যবাদ।'),
   },
   {
     name: 'chat-blocked',

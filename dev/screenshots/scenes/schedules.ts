@@ -67,6 +67,11 @@ export const scenes: Scene[] = [
     act: ({ press, t }) => press(t('schedules.showDeparted', { count: 2 })),
   },
   {
+    name: 'cancelled-and-full',
+    path: LAUNCH_PATH,
+    device: createClockSettings(5, '08:00'),
+  },
+  {
     name: 'route-stops',
     path: TRAIN_PATH,
     device: createClockSettings(1, '03:00'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LISTING_KINDS } from '../categories/category';
-import { TRANSPORT_MODES } from '../schedules/schedule';
+import { TRANSPORT_MODES, type TransportMode } from '../schedules/schedule';
 
 /** The `providerId` of a ticket whose departure has no assigned account. */
 export const MODERATORS_PROVIDER_ID = 'moderators';
@@ -84,3 +84,8 @@ export type Booking = z.infer<typeof bookingSchema>;
 export type BookingStatus = Booking['status'];
 export type BookingParty = NonNullable<Booking['cancelledBy']>;
 export type ReasonCode = NonNullable<Booking['reasonCode']>;
+
+/** Returns undefined for a listing's booking. */
+export function getTicketMode({ kind }: Booking): TransportMode | undefined {
+  return TRANSPORT_MODES.find(mode => mode === kind);
+}

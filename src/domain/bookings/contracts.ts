@@ -24,11 +24,13 @@ export const patientSchema = z.object({
   age: acceptNumberText(z.number().min(0).max(MAX_PATIENT_AGE)),
 });
 
+export const bookingResourceSchema = z.union([
+  z.object({ listingId: documentIdSchema }),
+  z.object({ departureId: documentIdSchema }),
+]);
+
 const resourceDateSchema = z.object({
-  resource: z.union([
-    z.object({ listingId: documentIdSchema }),
-    z.object({ departureId: documentIdSchema }),
-  ]),
+  resource: bookingResourceSchema,
   date: isoDateSchema,
 });
 

@@ -84,7 +84,6 @@ export const bookings: typeof english = {
     empty: 'এখনো কোনো বুকিং নেই',
     emptyHint:
       'ডাক্তারের সিরিয়াল, রুম, গাড়ি বা সিট বুক করুন। উত্তর এখানেই দেখতে পাবেন।',
-    browse: 'সেবাগুলো দেখুন',
   },
   card: {
     answerWithin: 'উত্তরের সময় বাকি {{duration}}',

@@ -10,6 +10,7 @@ export const messages: typeof english = {
     ownMessage: 'আপনি: {{body}}',
   },
   conversation: {
+    openList: 'আমার বার্তাগুলো দেখুন',
     notFound: 'এই আলাপটি পাওয়া যায়নি',
     signInHint: 'বার্তা পড়তে ও উত্তর দিতে সাইন ইন করুন।',
     options: 'আরও অপশন',

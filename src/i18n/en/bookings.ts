@@ -83,7 +83,6 @@ export const bookings = {
     empty: 'No bookings yet',
     emptyHint:
       'Book a doctor, a room, a vehicle or a seat, and follow the answer here.',
-    browse: 'Browse services',
   },
   card: {
     answerWithin: 'Answer due in {{duration}}',

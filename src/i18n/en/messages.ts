@@ -8,6 +8,7 @@ export const messages = {
     ownMessage: 'You: {{body}}',
   },
   conversation: {
+    openList: 'See my messages',
     notFound: 'This conversation is not available',
     signInHint: 'Sign in to read and answer your messages.',
     options: 'More options',

@@ -102,7 +102,10 @@ function useBooking(bookingId: string | null) {
   return state.data === undefined ? { ...state, data: cachedBooking } : state;
 }
 
-export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
+export function BookingDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'BookingDetail'>) {
   const { t } = useFormatter();
   const { user } = useSession();
   const now = useNow();
@@ -145,6 +148,14 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>) {
                   tone="neutral"
                   title={t('bookings.detail.unavailable')}
                   message={t('bookings.detail.unavailableHint')}
+                  action={{
+                    label: t('activity.bookings'),
+                    onPress: () =>
+                      navigation.popTo('Tabs', {
+                        screen: 'Activity',
+                        params: { tab: 'bookings' },
+                      }),
+                  }}
                 />
               )
             }

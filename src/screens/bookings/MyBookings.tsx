@@ -78,7 +78,7 @@ export function MyBookings({ user }: { user: User }) {
               title={t('bookings.list.empty')}
               message={t('bookings.list.emptyHint')}
               action={{
-                label: t('bookings.list.browse'),
+                label: t('services.browse'),
                 onPress: () =>
                   navigation.navigate('Tabs', { screen: 'Services' }),
               }}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { spacing } from '../../config/theme';
 import { getBookableDateRange, listDates } from '../../domain/bookings/period';
@@ -52,15 +53,22 @@ export function DateChips({ value, onChange }: DateChipsProps) {
           onPress={() => onChange(date)}
         />
       ))}
-      <Chip
-        type="action"
-        icon="calendar-outline"
-        label={
-          isLaterDate ? formatRelativeDate(value, now) : t('schedules.pickDate')
-        }
-        isSelected={isLaterDate}
-        onPress={pickDate}
-      />
+      {isLaterDate ? (
+        <Chip
+          type="action"
+          icon="calendar-outline"
+          label={formatRelativeDate(value, now)}
+          isSelected
+          onPress={pickDate}
+        />
+      ) : (
+        <IconButton
+          icon="calendar-outline"
+          appearance="neutral"
+          label={t('schedules.pickDate')}
+          onPress={pickDate}
+        />
+      )}
     </Row>
   );
 }

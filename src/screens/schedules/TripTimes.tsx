@@ -41,13 +41,13 @@ export function TripTimes({ trip }: { trip: Trip }) {
           </AppText>
         </Row>
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" gap="xs">
         <Column fill>
           <AppText variant="caption" color="textCaption">
             {formatStopName(trip.originStopId)}
           </AppText>
         </Column>
-        <Column fill>
+        <Column style={styles.duration}>
           <AppText variant="caption" color="textSecondary" align="center">
             {formatDuration(arrivesAt - departsAt)}
           </AppText>
@@ -69,5 +69,6 @@ export function TripTimes({ trip }: { trip: Trip }) {
 
 const styles = StyleSheet.create({
   time: { flexShrink: 1 },
+  duration: { width: 92 },
   line: { flex: 1, height: 1, backgroundColor: colors.inputBorder },
 });

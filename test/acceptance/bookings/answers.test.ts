@@ -103,6 +103,20 @@ it('keeps the reason when a decline fails, and declines on retry', async () => {
   expect(await app.findByText('“I am in surgery.”')).toBeOnTheScreen();
 });
 
+it('shows the reference code when the response to an acceptance is lost', async () => {
+  const bookingId = await requestListingAs(resident, slot);
+  const app = await renderApp({
+    link: `bookings/${bookingId}`,
+    user: provider,
+  });
+  app.dropNextCallableResponse();
+
+  await app.press('Accept');
+
+  await app.findByText('Accepted');
+  expect(app.getByText(await readDisplayedCode(bookingId))).toBeOnTheScreen();
+});
+
 it('lists the most urgent request first in the inbox', async () => {
   const earlierRequester = await createTestUser();
   await requestListingAs(resident, slot);
@@ -172,6 +186,15 @@ it('lists the affected bookings before it closes a date', async () => {
     status: 'cancelled',
     reason: 'Day off',
   });
+});
+
+it('lists the provider’s listings when a closed dates link has unknown params', async () => {
+  const app = await renderApp({
+    link: 'closed-dates?source=sms',
+    user: provider,
+  });
+
+  expect(await app.findByText(/Choose what to close/)).toBeOnTheScreen();
 });
 
 describe('an accepted booking', () => {

@@ -170,31 +170,47 @@ describe('a doctor', () => {
   });
 });
 
-it('requests a stay from the hotel’s check-in time to its check-out time', async () => {
-  await createListing({
-    id: 'hotel',
-    categoryId: 'hotel',
-    ownerId: provider.id,
-    attrs: { checkInTime: '14:00', checkOutTime: '11:00' },
-  });
+describe('a stay', () => {
   const checkOutDate = addDays(date, 2);
-  const app = await renderApp({
-    link: 'listings/hotel/book',
-    user: resident,
-    device: { pickedDates: [date, checkOutDate] },
+  const expectedPeriod = {
+    startAt: toTimestamp(date, '14:00'),
+    endAt: toTimestamp(checkOutDate, '11:00'),
+  };
+  let app: TestApp;
+
+  beforeEach(async () => {
+    await createListing({
+      id: 'hotel',
+      categoryId: 'hotel',
+      ownerId: provider.id,
+      attrs: { checkInTime: '14:00', checkOutTime: '11:00' },
+    });
+    app = await renderApp({
+      link: 'listings/hotel/book',
+      user: resident,
+      device: { pickedDates: [date, checkOutDate] },
+    });
+    await pickValue(app, 'Check-in date');
+    await pickValue(app, 'Check-out date');
   });
 
-  await pickValue(app, 'Check-in date');
-  await pickValue(app, 'Check-out date');
-  await app.press('Send request');
+  it('lasts from the hotel’s check-in time to its check-out time', async () => {
+    await app.press('Send request');
 
-  await app.findByText('Pending');
-  expect(await readRecords('bookings')).toMatchObject([
-    {
-      startAt: toTimestamp(date, '14:00'),
-      endAt: toTimestamp(checkOutDate, '11:00'),
-    },
-  ]);
+    await app.findByText('Pending');
+    expect(await readRecords('bookings')).toMatchObject([expectedPeriod]);
+  });
+
+  it('keeps its dates after a lost response, and the retry makes one booking', async () => {
+    app.dropNextCallableResponse();
+
+    await app.press('Send request');
+    await app.findByText(NETWORK_ERROR);
+    await app.press('Try again');
+
+    await app.findByText('Pending');
+    expect(await readRecords('bookings')).toMatchObject([expectedPeriod]);
+  });
 });
 
 it('rejects a rental that ends before it starts', async () => {

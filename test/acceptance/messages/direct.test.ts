@@ -1,5 +1,5 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
+import { AppState, FlatList } from 'react-native';
 import type { Listing } from '../../../src/domain/listings/listing';
 import { MESSAGE_PAGE_SIZE } from '../../../src/domain/messages/message';
 import type { Thread } from '../../../src/domain/messages/thread';
@@ -130,6 +130,19 @@ describe('an existing conversation', () => {
     await app.findByText('You are offline. Chat needs a connection.');
     expect(app.getByDisplayValue('Until ten')).toBeDisabled();
     expect(app.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('stores the draft as soon as the app enters the background', async () => {
+    const { app } = await openExistingThread(resident);
+    const appStateListeners = jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.filter(([type]) => type === 'change')
+      .map(([, listener]) => listener);
+    await app.fill(COMPOSER_LABEL, 'Until ten');
+
+    await act(async () => appStateListeners.at(-1)!('background'));
+
+    expect([...app.device.storage.values()].join()).toContain('Until ten');
   });
 
   it('shows Reconnecting after a listener error, and resubscribes', async () => {

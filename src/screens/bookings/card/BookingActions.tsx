@@ -12,6 +12,7 @@ import {
 } from '../../../domain/bookings/status';
 import type { CallableContract } from '../../../domain/callables/contract';
 import { useCallableMutation } from '../../../hooks/useCallable';
+import { useCallableAction } from '../../../hooks/useCallableAction';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
@@ -35,20 +36,21 @@ interface ActionProps {
 
 function AcceptButton({ booking }: ActionProps) {
   const { t } = useFormatter();
-  const { showToast, showError } = useDialogs();
   const isOnline = useIsOnline();
-  const acceptance = useCallableMutation(acceptBookingContract, {
-    onSuccess: () => showToast(t('bookings.accept.success')),
-    onError: showError,
-  });
+  const { performAction, isPending } = useCallableAction(
+    acceptBookingContract,
+    {
+      successMessage: t('bookings.accept.success'),
+    },
+  );
   return (
     <Button
       label={t('bookings.accept.action')}
       isCompact
       fill
-      isLoading={acceptance.isPending}
+      isLoading={isPending}
       isDisabled={!isOnline}
-      onPress={() => acceptance.mutate({ bookingId: booking.id })}
+      onPress={() => performAction({ bookingId: booking.id })}
     />
   );
 }
@@ -97,35 +99,29 @@ function RefusalButton({
 
 function RequesterCancelButton({ booking, fill }: ActionProps) {
   const { t } = useFormatter();
-  const { showToast, showError, requestConfirmation } = useDialogs();
   const isOnline = useIsOnline();
-  const cancellation = useCallableMutation(cancelBookingContract, {
-    onSuccess: () => showToast(t('bookings.cancel.success')),
-    onError: showError,
-  });
-
-  async function confirmCancellation() {
-    const isConfirmed = await requestConfirmation({
-      title: t('bookings.cancel.title'),
-      message: t('bookings.cancel.message'),
-      confirmLabel: t('bookings.cancel.confirm'),
-      cancelLabel: t('bookings.cancel.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      cancellation.mutate({ bookingId: booking.id });
-    }
-  }
-
+  const { performAction, isPending } = useCallableAction(
+    cancelBookingContract,
+    {
+      successMessage: t('bookings.cancel.success'),
+    },
+  );
+  const confirmation = {
+    title: t('bookings.cancel.title'),
+    message: t('bookings.cancel.message'),
+    confirmLabel: t('bookings.cancel.confirm'),
+    cancelLabel: t('bookings.cancel.keep'),
+    isDestructive: true,
+  };
   return (
     <Button
       label={t('bookings.cancel.action')}
       variant="secondary"
       isCompact
       fill={fill}
-      isLoading={cancellation.isPending}
+      isLoading={isPending}
       isDisabled={!isOnline}
-      onPress={confirmCancellation}
+      onPress={() => performAction({ bookingId: booking.id }, confirmation)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Divider, Row } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
@@ -14,30 +14,38 @@ import { BookingHeader, type BookingProps } from './BookingHeader';
 import { OverlapNotice, PatientAndNote } from './RequestDetails';
 import { AnswerCountdown, Outcome, ReferenceCode } from './StatusDetails';
 
+/** At the default text size. With less room, the buttons move to their own line. */
+const MIN_STATUS_WIDTH = 110;
+
 function ActiveBookingContent(props: BookingProps) {
   const { booking, viewer } = props;
   const { name, phone } = getOtherParty(booking, viewer, useFormatter());
+  const { fontScale } = useWindowDimensions();
   const isPending = booking.status === 'pending';
   const needsAnswer = isPending && viewer === 'provider';
+  // The key resets the buttons' state when the list recycles this card.
+  const actions = <BookingActions key={booking.id} {...props} />;
   return (
     <>
       {viewer === 'provider' && <PatientAndNote booking={booking} />}
       {needsAnswer && <OverlapNotice booking={booking} />}
       <Divider />
       <Row wrap justify="flex-end">
-        <View style={styles.status}>
+        <View
+          style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}
+        >
           {isPending ? (
             <AnswerCountdown {...props} />
           ) : (
             <ReferenceCode {...props} />
           )}
         </View>
-        <Row style={needsAnswer && styles.fullWidth}>
-          {/* The key resets the buttons' state when the list recycles this card. */}
-          <BookingActions key={booking.id} {...props} />
-          {phone && <CallButton name={name} phone={phone} />}
+        <Row>
+          {!needsAnswer && actions}
+          {!!phone && <CallButton name={name} phone={phone} />}
         </Row>
       </Row>
+      {needsAnswer && <Row align="stretch">{actions}</Row>}
     </>
   );
 }
@@ -61,6 +69,5 @@ export function BookingCard(props: BookingProps) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexBasis: 110 },
-  fullWidth: { width: '100%' },
+  status: { flexGrow: 1 },
 });

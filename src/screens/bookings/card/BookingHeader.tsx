@@ -4,13 +4,13 @@ import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Layout';
 import type { Tone } from '../../../config/theme';
-import type {
-  Booking,
-  BookingParty,
-  BookingStatus,
+import {
+  getTicketMode,
+  type Booking,
+  type BookingParty,
+  type BookingStatus,
 } from '../../../domain/bookings/booking';
 import { getCurrentStatus } from '../../../domain/bookings/status';
-import { TRANSPORT_MODES } from '../../../domain/schedules/schedule';
 import {
   getCategoryAppearance,
   useCategory,
@@ -55,7 +55,7 @@ export function BookingHeader({ booking, viewer }: BookingProps) {
   const formatter = useFormatter();
   const now = useNow();
   const category = useCategory(booking.categoryId);
-  const mode = TRANSPORT_MODES.find(value => value === booking.kind);
+  const mode = getTicketMode(booking);
   const appearance = mode
     ? MODE_APPEARANCES[mode]
     : getCategoryAppearance(category);

@@ -4,10 +4,9 @@ import { Button } from '../../../components/Button';
 import { IconText } from '../../../components/IconText';
 import { Column, Divider } from '../../../components/Layout';
 import { spacing } from '../../../config/theme';
-import type { Booking } from '../../../domain/bookings/booking';
+import { getTicketMode, type Booking } from '../../../domain/bookings/booking';
 import { formatReferenceCode } from '../../../domain/bookings/referenceCode';
 import { getCurrentStatus } from '../../../domain/bookings/status';
-import { TRANSPORT_MODES } from '../../../domain/schedules/schedule';
 import { HOUR_MS, MINUTE_MS } from '../../../domain/time/dhakaTime';
 import { useNow } from '../../../hooks/useNow';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -74,7 +73,7 @@ export function ReferenceCode({
 function FindAnotherButton({ booking }: { booking: Booking }) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
-  const { categoryId, kind } = booking;
+  const { categoryId } = booking;
   return (
     <Button
       label={t('bookings.card.findAnother')}
@@ -83,9 +82,7 @@ function FindAnotherButton({ booking }: { booking: Booking }) {
       onPress={() =>
         categoryId
           ? navigation.navigate('Category', { categoryId })
-          : navigation.navigate('Schedules', {
-              mode: TRANSPORT_MODES.find(mode => mode === kind),
-            })
+          : navigation.navigate('Schedules', { mode: getTicketMode(booking) })
       }
     />
   );

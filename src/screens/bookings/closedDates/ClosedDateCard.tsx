@@ -7,8 +7,7 @@ import type {
   BookingResource,
 } from '../../../domain/bookings/availability';
 import { reopenDateContract } from '../../../domain/bookings/contracts';
-import { useCallableMutation } from '../../../hooks/useCallable';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useCallableAction } from '../../../hooks/useCallableAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -23,12 +22,10 @@ export function ClosedDateCard({
   availability: { date, closureReason },
 }: ClosedDateCardProps) {
   const { t, formatRelativeDate } = useFormatter();
-  const { showToast, showError } = useDialogs();
   const isOnline = useIsOnline();
   const dateText = formatRelativeDate(date, useNow());
-  const reopening = useCallableMutation(reopenDateContract, {
-    onSuccess: () => showToast(t('bookings.closedDates.reopened')),
-    onError: showError,
+  const { performAction, isPending } = useCallableAction(reopenDateContract, {
+    successMessage: t('bookings.closedDates.reopened'),
   });
   return (
     <Card>
@@ -44,9 +41,9 @@ export function ClosedDateCard({
             })}
             variant="link"
             isCompact
-            isLoading={reopening.isPending}
+            isLoading={isPending}
             isDisabled={!isOnline}
-            onPress={() => reopening.mutate({ resource, date })}
+            onPress={() => performAction({ resource, date })}
           />
         }
       />

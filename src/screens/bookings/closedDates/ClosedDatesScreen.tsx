@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { BookingResource } from '../../../domain/bookings/availability';
+import { bookingResourceSchema } from '../../../domain/bookings/contracts';
 import { getBookableDateRange } from '../../../domain/bookings/period';
 import type { IsoDate } from '../../../domain/time/dhakaTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -16,7 +17,8 @@ import type { ScreenProps } from '../../../navigation/types';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
 import { AccountGate } from '../../common/AccountGate';
 import { OfflineBanner } from '../../common/OfflineBanner';
-import { DepartureCard, ListingCard } from '../ResourceCards';
+import { DepartureCard } from '../../schedules/DepartureCard';
+import { ListingCard } from '../ListingCard';
 import { useClosedDates } from '../useClosedDates';
 import { useDeparture } from '../useDeparture';
 import { ClosedDateCard } from './ClosedDateCard';
@@ -117,8 +119,9 @@ function ResourceClosedDates({ resource }: { resource: BookingResource }) {
 }
 
 export function ClosedDatesScreen({ route }: ScreenProps<'ClosedDates'>) {
-  return route.params ? (
-    <ResourceClosedDates resource={route.params} />
+  const resource = bookingResourceSchema.safeParse(route.params).data;
+  return resource ? (
+    <ResourceClosedDates resource={resource} />
   ) : (
     <ManagedResources />
   );

@@ -10,7 +10,8 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AccountGate } from '../../common/AccountGate';
 import { OfflineBanner } from '../../common/OfflineBanner';
-import { DepartureCard, ListingCard } from '../ResourceCards';
+import { DepartureCard } from '../../schedules/DepartureCard';
+import { ListingCard } from '../ListingCard';
 
 function ResourceList() {
   const { t } = useFormatter();

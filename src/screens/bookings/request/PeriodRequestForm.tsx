@@ -19,7 +19,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
 import { formatLabelledPrice, type BookingPeriod } from '../bookingText';
-import { ListingCard } from '../ResourceCards';
+import { ListingCard } from '../ListingCard';
 import { useClosedDates } from '../useClosedDates';
 import { ClosureNotice } from './ClosureNotice';
 import { RequestScreen } from './RequestScreen';

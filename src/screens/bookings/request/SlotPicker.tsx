@@ -36,10 +36,14 @@ export function SlotPicker({
     { resource: { listingId: listing.id }, firstDate, dateCount: dates.length },
   );
   if (!data) {
-    return error ? (
-      <ErrorNotice error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonCard />
+    return (
+      <Field label={t('bookings.request.time')} error={errorMessage}>
+        {error ? (
+          <ErrorNotice error={error} onRetry={refetch} />
+        ) : (
+          <SkeletonCard />
+        )}
+      </Field>
     );
   }
 

@@ -12,7 +12,7 @@ import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
 import { formatLabelledPrice } from '../bookingText';
-import { ListingCard } from '../ResourceCards';
+import { ListingCard } from '../ListingCard';
 import { RequestScreen } from './RequestScreen';
 import { SlotPicker } from './SlotPicker';
 import { useRequestSubmission } from './useRequestSubmission';

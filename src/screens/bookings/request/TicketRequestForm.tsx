@@ -23,7 +23,7 @@ import { useSeatAvailability } from '../../../hooks/useSeatAvailability';
 import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../../platform/PlatformContext';
-import { DepartureCard } from '../ResourceCards';
+import { DepartureCard } from '../../schedules/DepartureCard';
 import { RequestScreen } from './RequestScreen';
 import { SeatStepper } from './SeatStepper';
 import { TripDatePicker } from './TripDatePicker';

@@ -5,14 +5,14 @@ import type { SlotDay } from '../../../domain/bookings/availability';
 import type { Departure } from '../../../domain/schedules/schedule';
 import {
   findTrip,
-  getDayOffsets,
+  getStopDayOffset,
   type TripKey,
 } from '../../../domain/schedules/timetable';
 import { addDays, type IsoDate } from '../../../domain/time/dhakaTime';
-import { useReferenceData } from '../../../hooks/useDirectory';
 import { useNow } from '../../../hooks/useNow';
 import { useSeatAvailability } from '../../../hooks/useSeatAvailability';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { useStopNameFormatter } from '../../schedules/useStops';
 import { ClosureNotice } from './ClosureNotice';
 import { DayStrip, useStripDates } from './DayStrip';
 
@@ -30,11 +30,10 @@ export function TripDatePicker({
   errorMessage,
   onChange,
 }: TripDatePickerProps) {
-  const { t, formatDateTime, formatName } = useFormatter();
+  const { t, formatDateTime } = useFormatter();
   const now = useNow();
-  const { data: stops } = useReferenceData('stops');
-  const originIndex = departure.stopIds.indexOf(tripKey.originStopId);
-  const dayOffset = getDayOffsets(departure.times)[originIndex] ?? 0;
+  const formatStopName = useStopNameFormatter();
+  const dayOffset = getStopDayOffset(departure, tripKey.originStopId);
   const selectedDate = addDays(tripKey.serviceDate, dayOffset);
   const { dates, setAnchorDate } = useStripDates(selectedDate);
 
@@ -55,11 +54,6 @@ export function TripDatePicker({
       return 'closed';
     }
     return availableSeatCount === 0 ? 'full' : 'open';
-  }
-
-  function getStopName(stopId: string): string {
-    const stop = stops?.find(({ id }) => id === stopId);
-    return stop ? formatName(stop) : '';
   }
 
   const selectedTrip = findTripOn(selectedDate);
@@ -85,13 +79,13 @@ export function TripDatePicker({
             facts={[
               {
                 label: t('bookings.ticket.departs', {
-                  stop: getStopName(tripKey.originStopId),
+                  stop: formatStopName(tripKey.originStopId),
                 }),
                 value: formatDateTime(selectedTrip.departsAt, now),
               },
               {
                 label: t('bookings.ticket.arrives', {
-                  stop: getStopName(tripKey.destinationStopId),
+                  stop: formatStopName(tripKey.destinationStopId),
                 }),
                 value: formatDateTime(selectedTrip.arrivesAt, now),
               },

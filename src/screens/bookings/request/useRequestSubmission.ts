@@ -47,20 +47,22 @@ export function useRequestSubmission<Request extends z.ZodType>(
   const requestPermissionOnce = useNotificationPermissionPrompt();
   const { mutate, reset, isPending, error } = useCallableMutation(contract, {
     onError,
-    onSuccess() {
-      allowExit();
-      navigation.popTo('Tabs', {
-        screen: 'Activity',
-        params: { tab: 'bookings' },
-      });
-      showToast(t('bookings.request.sent'));
-      requestPermissionOnce();
-    },
+    onSuccess: () => showToast(t('bookings.request.sent')),
   });
+
+  function openMyBookings() {
+    allowExit();
+    navigation.popTo('Tabs', {
+      screen: 'Activity',
+      params: { tab: 'bookings' },
+    });
+    requestPermissionOnce();
+  }
 
   async function sendRequest(payload: z.input<Request>) {
     if (await requireAccount({ needsPhone: true })) {
-      mutate(payload);
+      // A callback passed to `mutate` does not run once the user has left the form.
+      mutate(payload, { onSuccess: openMyBookings });
     }
   }
 

@@ -17,6 +17,7 @@ import { useSession } from '../../../hooks/useSession';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import {
   subscribeToResidentThread,
   subscribeToThread,
@@ -37,6 +38,7 @@ function PlaceholderScreen({ children }: { children: ReactNode }) {
 /** Shows why there is no conversation: `state` is loading, has failed or holds null. */
 function MissingConversation({ state }: { state: AsyncState<unknown> }) {
   const { t } = useFormatter();
+  const navigation = useAppNavigation();
   return (
     <AsyncContent state={state}>
       {() => (
@@ -44,6 +46,14 @@ function MissingConversation({ state }: { state: AsyncState<unknown> }) {
           icon="chatbubbles"
           tone="neutral"
           title={t('messages.conversation.notFound')}
+          action={{
+            label: t('messages.conversation.openList'),
+            onPress: () =>
+              navigation.popTo('Tabs', {
+                screen: 'Activity',
+                params: { tab: 'messages' },
+              }),
+          }}
         />
       )}
     </AsyncContent>

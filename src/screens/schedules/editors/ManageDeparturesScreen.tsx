@@ -1,8 +1,5 @@
 import { useState } from 'react';
-import { Card } from '../../../components/Card';
 import { IconText } from '../../../components/IconText';
-import { IconTile } from '../../../components/IconTile';
-import { SummaryRow } from '../../../components/SummaryRow';
 import type { Departure } from '../../../domain/schedules/schedule';
 import { toMinuteOfDay, type ClockTime } from '../../../domain/time/dhakaTime';
 import { joinDetails } from '../../../i18n/formatter';
@@ -10,6 +7,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { MODE_APPEARANCES } from '../../common/modeAppearances';
 import { RecordListScreen } from '../../editors/RecordListScreen';
+import { DepartureCard } from '../DepartureCard';
 import { formatRunningDays } from '../departureText';
 import { DEFAULT_MODE, ModeTabs } from '../ModeTabs';
 
@@ -17,36 +15,19 @@ function getStartTime({ times }: Departure): ClockTime {
   return times[0] ?? '';
 }
 
-function DepartureCard({
-  departure,
-  onPress,
-}: {
-  departure: Departure;
-  onPress(): void;
-}) {
+function DaysAndSeats({ departure }: { departure: Departure }) {
   const formatter = useFormatter();
-  const { t, formatText, formatTime } = formatter;
-  const { seatsTotal } = departure;
+  const { daysOfWeek, seatsTotal } = departure;
   return (
-    <Card>
-      <SummaryRow
-        leading={<IconTile {...MODE_APPEARANCES[departure.mode]} />}
-        title={formatText(departure.operator, departure.operatorEn)}
-        subtitle={formatText(departure.routeName, departure.routeNameEn)}
-        hasChevron
-        onPress={onPress}
-      >
-        <IconText
-          icon="time-outline"
-          variant="caption"
-          text={joinDetails(
-            formatTime(getStartTime(departure)),
-            formatRunningDays(departure.daysOfWeek, formatter),
-            seatsTotal !== null && t('bookings.seats', { count: seatsTotal }),
-          )}
-        />
-      </SummaryRow>
-    </Card>
+    <IconText
+      icon="calendar-outline"
+      variant="caption"
+      text={joinDetails(
+        formatRunningDays(daysOfWeek, formatter),
+        seatsTotal !== null &&
+          formatter.t('bookings.seats', { count: seatsTotal }),
+      )}
+    />
   );
 }
 
@@ -85,7 +66,9 @@ export function ManageDeparturesScreen({
           onPress={() =>
             navigation.navigate('EditDeparture', { departureId: departure.id })
           }
-        />
+        >
+          <DaysAndSeats departure={departure} />
+        </DepartureCard>
       )}
     />
   );
