@@ -247,14 +247,14 @@ describe('an accepted booking', () => {
   });
 
   it('shows its reference code after a restart offline', async () => {
+    const expectedCode = await readDisplayedCode(bookingId);
+
     app = await restartApp(app, {
       link: 'activity',
       device: { isConnected: false },
     });
 
-    expect(
-      await app.findByText(await readDisplayedCode(bookingId)),
-    ).toBeOnTheScreen();
+    expect(await app.findByText(expectedCode)).toBeOnTheScreen();
   });
 });
 
