@@ -28,7 +28,7 @@ function VisibilitySwitch({ visible }: { visible: boolean }) {
     <SwitchRow
       label={t('matrimony.form.visible')}
       hint={t('matrimony.form.visibleHint')}
-      value={mutation.isPending ? mutation.variables.visible : visible}
+      value={visible}
       isDisabled={!isOnline || mutation.isPending}
       onChange={value => mutation.mutate({ visible: value })}
     />
