@@ -3,7 +3,7 @@ import { useListing } from '../../../hooks/useListing';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { PeriodRequestForm } from './PeriodRequestForm';
-import { RequestFallback } from './RequestScreen';
+import { RequestFallback } from './RequestFallback';
 import { SlotRequestForm } from './SlotRequestForm';
 
 export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>) {

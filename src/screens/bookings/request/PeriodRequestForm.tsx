@@ -68,7 +68,7 @@ export function PeriodRequestForm({ listing }: { listing: Listing }) {
     createPeriodFormSchema(kind, () => clock.now()),
     getDefaultValues(listing),
   );
-  const { isDirty, isSubmitted, submitCount } = formState;
+  const { isDirty, isSubmitted } = formState;
   const submission = useRequestSubmission(requestBookingContract, isDirty);
 
   const values = watch();
@@ -97,8 +97,8 @@ export function PeriodRequestForm({ listing }: { listing: Listing }) {
     <RequestScreen
       title={t('listing.requestBooking')}
       period={period}
-      submission={submission}
-      submitCount={submitCount}
+      mutation={submission}
+      formState={formState}
       onSubmit={handleSubmit(request =>
         submission.sendRequest({ ...request, requestId, listingId }),
       )}

@@ -63,8 +63,8 @@ export function SlotRequestForm({
           ? null
           : { kind: listing.kind, startAt, endAt: null, seats: null }
       }
-      submission={submission}
-      submitCount={formState.submitCount}
+      mutation={submission}
+      formState={formState}
       onSubmit={handleSubmit(values =>
         submission.sendRequest({ ...values, requestId, listingId: listing.id }),
       )}

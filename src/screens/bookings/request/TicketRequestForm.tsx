@@ -97,8 +97,8 @@ export function TicketRequestForm({
       period={
         trip && { kind: mode, startAt: trip.departsAt, endAt: null, seats }
       }
-      submission={submission}
-      submitCount={formState.submitCount}
+      mutation={submission}
+      formState={formState}
       onSubmit={handleSubmit(values =>
         submission.sendRequest({
           ...tripKey,

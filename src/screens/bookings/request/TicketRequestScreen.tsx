@@ -3,7 +3,7 @@ import { isoDateSchema } from '../../../domain/time/dhakaTime';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import { useDeparture } from '../useDeparture';
-import { RequestFallback } from './RequestScreen';
+import { RequestFallback } from './RequestFallback';
 import { TicketRequestForm } from './TicketRequestForm';
 
 export function TicketRequestScreen({ route }: ScreenProps<'TicketRequest'>) {

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AsyncContent } from '../../../components/AsyncContent';
 import { Badge } from '../../../components/Badge';
-import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
 import { Row } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
@@ -20,6 +18,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { subscribeToSupportQueue } from '../../../services/messages/threads';
 import { AccountGate } from '../../common/AccountGate';
 import { OfflineBanner } from '../../common/OfflineBanner';
+import { PagedCardList } from '../../common/PagedCardList';
 import { ThreadRow } from '../ThreadRow';
 import { useSupportQueueCount } from '../useSupportQueueCount';
 
@@ -47,32 +46,24 @@ function QueueList({ status, agentId }: QueueListProps) {
   const { t } = useFormatter();
   const queue = usePagedSubscription(subscribeToSupportQueue, { status });
   return (
-    <AsyncContent state={queue}>
-      {threads => (
-        <CardList
-          items={threads}
-          getKey={thread => thread.id}
-          renderItem={thread => (
-            <ThreadRow thread={thread} viewerId={agentId}>
-              {thread.waitingSinceAt !== null && (
-                <WaitingTime waitingSinceAt={thread.waitingSinceAt} />
-              )}
-            </ThreadRow>
+    <PagedCardList
+      state={queue}
+      renderItem={thread => (
+        <ThreadRow thread={thread} viewerId={agentId}>
+          {thread.waitingSinceAt !== null && (
+            <WaitingTime waitingSinceAt={thread.waitingSinceAt} />
           )}
-          onRefresh={queue.refetch}
-          onEndReached={queue.loadMore}
-          isLoadingMore={queue.isLoadingMore}
-          empty={
-            <EmptyState
-              icon="checkmark-done"
-              tone="green"
-              title={t('messages.queue.emptyTitle')}
-              message={t(`messages.queue.emptyHints.${status}`)}
-            />
-          }
-        />
+        </ThreadRow>
       )}
-    </AsyncContent>
+      empty={
+        <EmptyState
+          icon="checkmark-done"
+          tone="green"
+          title={t('messages.queue.emptyTitle')}
+          message={t(`messages.queue.emptyHints.${status}`)}
+        />
+      }
+    />
   );
 }
 
