@@ -53,24 +53,6 @@ export const scenes: Scene[] = [
       await scrollToEnd();
     },
   },
-  {
-    name: 'restored',
-    path: 'post?categoryId=pharmacy',
-    async act({ fill, page, t }) {
-      await fill(t('posting.fields.title'), 'মেঘনা ফার্মেসি');
-      await page.waitForFunction(() =>
-        localStorage.getItem('storedValues')?.includes('listingInput'),
-      );
-      await page.evaluate(() =>
-        window.restartPreview({
-          path: 'post',
-          device: {},
-          storageItems: { ...localStorage },
-        }),
-      );
-      await page.getByText(t('posting.editor.restored')).waitFor();
-    },
-  },
   { name: 'edit-approved', path: 'post/hotel-river-view', login },
   {
     name: 'edit-rejected',
