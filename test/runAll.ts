@@ -8,15 +8,16 @@ const PORT_OFFSET_STEP = 10;
 
 /** Jest project names. `production` checks the queries of its own group, so both end with it. */
 const PROJECT_GROUPS = [
-  ['domain', 'functions', 'acceptance', 'production'],
   [
+    'domain',
     'native-projects',
     'native-android',
     'native-ios',
     'rules',
-    'preview',
+    'acceptance',
     'production',
   ],
+  ['functions', 'preview', 'production'],
 ];
 
 runCommand(async () => {
