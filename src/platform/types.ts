@@ -145,7 +145,7 @@ export interface ClipboardAdapter {
   copyText(text: string): void;
 }
 
-export interface Clock {
+interface Clock {
   /** Returns epoch milliseconds. */
   now(): number;
 }

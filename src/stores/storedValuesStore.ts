@@ -18,4 +18,4 @@ export function createStoredValuesStore(adapters: PlatformAdapters) {
   return createPersistedStore('storedValues', storedValuesSchema, adapters);
 }
 
-export type StoredValuesStore = ReturnType<typeof createStoredValuesStore>;
+type StoredValuesStore = ReturnType<typeof createStoredValuesStore>;

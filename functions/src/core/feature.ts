@@ -1,7 +1,7 @@
 import type { Callable } from './callable';
 
 /** One idempotent step of the scheduled job. */
-export type MaintenanceStep = (now: number) => Promise<void>;
+type MaintenanceStep = (now: number) => Promise<void>;
 
 type AccountHook = (uid: string, now: number) => Promise<void>;
 

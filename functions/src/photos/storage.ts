@@ -141,7 +141,7 @@ export function clearPhotoOwner(
   mergePhotoFields(writer, photoIds, { ownerId: null });
 }
 
-export async function deletePhoto(photoId: string): Promise<void> {
+async function deletePhoto(photoId: string): Promise<void> {
   const batch = db.batch();
   getAllReferences(photoId).forEach(reference => batch.delete(reference));
   await batch.commit();

@@ -9,7 +9,7 @@ import {
 } from '../time/dhakaTime';
 import { bloodGroupSchema, canDonateTo, type BloodGroup } from './bloodGroups';
 
-export const DONATION_INTERVAL_DAYS = 90;
+const DONATION_INTERVAL_DAYS = 90;
 
 /** The document `donorProfiles/{userId}`. */
 export const donorProfileSchema = z.object({

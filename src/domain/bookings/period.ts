@@ -9,9 +9,9 @@ import {
 } from '../time/dhakaTime';
 import type { Booking } from './booking';
 
-export const MIN_LEAD_TIME_MS = HOUR_MS;
+const MIN_LEAD_TIME_MS = HOUR_MS;
 export const MAX_ADVANCE_DAY_COUNT = 365;
-export const MAX_RANGE_DAY_COUNT = 90;
+const MAX_RANGE_DAY_COUNT = 90;
 
 /** The kinds that are booked for a date range. */
 export type RangeKind = 'hotel' | 'rental';

@@ -13,7 +13,7 @@ import { attributeSchemas, optionalAmountSchema } from './attributes';
 
 export const MIN_TITLE_LENGTH = 3;
 export const MAX_TITLE_LENGTH = 80;
-export const MAX_ADDRESS_LENGTH = 200;
+const MAX_ADDRESS_LENGTH = 200;
 export const MAX_PHOTO_COUNT = 8;
 
 export const PRICE_UNITS = ['fixed', 'perDay', 'perHour', 'perMonth'] as const;

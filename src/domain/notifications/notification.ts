@@ -1,6 +1,6 @@
 import type { NotificationTopic, User } from '../accounts/user';
 
-export const TOPICS_BY_NOTIFICATION_TYPE = {
+const TOPICS_BY_NOTIFICATION_TYPE = {
   bookingRequested: 'bookings',
   bookingAccepted: 'bookings',
   bookingDeclined: 'bookings',

@@ -47,7 +47,7 @@ export function getStopDayOffset(
 }
 
 /** Returns the instant at each stop for the run of `serviceDate`. */
-export function getStopTimes(
+function getStopTimes(
   { times }: Pick<Departure, 'times'>,
   serviceDate: IsoDate,
 ): number[] {
@@ -56,7 +56,7 @@ export function getStopTimes(
   );
 }
 
-export function isRunningOn(
+function isRunningOn(
   { daysOfWeek }: Pick<Departure, 'daysOfWeek'>,
   serviceDate: IsoDate,
 ): boolean {
