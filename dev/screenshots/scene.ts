@@ -21,6 +21,8 @@ export interface Scene {
   /** The screen's deep link path. */
   path: string;
   login?: SampleLogin;
+  /** What an earlier run of the app left in the account's stored values. */
+  storedValues?: Record<string, unknown>;
   device?: Partial<DeviceSettings>;
   /**
    * `offline` disconnects after the screen has loaded and `act` has run.

@@ -115,6 +115,10 @@ async function playScene(
     login: login && { email: getSampleEmail(login), password: SAMPLE_PASSWORD },
     storageItems: {
       ...(!isFirstLaunch && cacheItems),
+      storedValues: JSON.stringify({
+        version: 1,
+        state: { account: scene.storedValues },
+      }),
       preferences: JSON.stringify({ version: 1, state: { language } }),
     },
   } satisfies PreviewSetup);

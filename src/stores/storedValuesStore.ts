@@ -17,5 +17,3 @@ const storedValuesSchema = z.object({
 export function createStoredValuesStore(adapters: PlatformAdapters) {
   return createPersistedStore('storedValues', storedValuesSchema, adapters);
 }
-
-type StoredValuesStore = ReturnType<typeof createStoredValuesStore>;

@@ -1,3 +1,4 @@
+import { createBlankValues } from '../../../src/domain/posting/formValues';
 import { getSampleEmail, SAMPLE_PASSWORD } from '../../sample/logins';
 import type { Scene, SceneContext } from '../scene';
 
@@ -26,6 +27,21 @@ async function openSummaryStep(context: SceneContext) {
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'restored-input',
+    path: 'post',
+    login: 'provider',
+    storedValues: {
+      'listingInput:new': {
+        requestId: 'restored',
+        values: {
+          ...createBlankValues('hajiganj', '01000000002'),
+          categoryId: 'pharmacy',
+          title: 'জনতা ফার্মেসি',
+        },
+      },
+    },
+  },
   { name: 'category', path: 'post' },
   { name: 'subcategory', path: 'post?categoryId=repair' },
   { name: 'load-error', path: 'post', network: 'unreachable' },
