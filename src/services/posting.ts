@@ -1,4 +1,13 @@
-import { collection, doc, limit, orderBy, query, serverTimestamp, updateDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 import type { StoredListing } from '../domain/posting/storedListing';
 import type { Unsubscribe } from '../platform/types';
 import { awaitRequest } from './errors';
@@ -12,12 +21,21 @@ export function subscribeToListingsByOwner(
   observer: Observer<StoredListing[]>,
 ): Unsubscribe {
   return subscribeToRecords(
-    query(collection(firestore, 'listings'), where('ownerId', '==', ownerId), orderBy('createdAt', 'desc'), limit(maxCount)),
+    query(
+      collection(firestore, 'listings'),
+      where('ownerId', '==', ownerId),
+      orderBy('createdAt', 'desc'),
+      limit(maxCount),
+    ),
     observer,
   );
 }
 
-export function setListingPaused({ firestore }: FirebaseClients, listingId: string, isPaused: boolean): Promise<void> {
+export function setListingPaused(
+  { firestore }: FirebaseClients,
+  listingId: string,
+  isPaused: boolean,
+): Promise<void> {
   return awaitRequest(
     updateDoc(doc(firestore, 'listings', listingId), {
       status: isPaused ? 'paused' : 'approved',

@@ -1,5 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { getModerationHold, type ListingState } from '../../../src/domain/listings/listing';
+import {
+  getModerationHold,
+  type ListingState,
+} from '../../../src/domain/listings/listing';
 import type { StoredListing } from '../../../src/domain/posting/storedListing';
 import { db } from '../core/admin';
 import { deleteDocuments, readPages } from '../core/documents';
@@ -14,9 +17,14 @@ type StateChange = Pick<ListingState, 'status' | 'pausedBy'>;
 /** Calls `changeListing` for each listing of `ownerId`, in a transaction of its own. */
 async function changeOwnedListings(
   ownerId: string,
-  changeListing: (transaction: Transaction, listing: StoredListing) => void | Promise<void>,
+  changeListing: (
+    transaction: Transaction,
+    listing: StoredListing,
+  ) => void | Promise<void>,
 ): Promise<void> {
-  for await (const page of readPages(listingCollection.where('ownerId', '==', ownerId).select())) {
+  for await (const page of readPages(
+    listingCollection.where('ownerId', '==', ownerId).select(),
+  )) {
     await Promise.all(
       page.map(({ id }) =>
         db.runTransaction(async transaction => {
@@ -30,12 +38,18 @@ async function changeOwnedListings(
   }
 }
 
-function createStateHook(getChange: (listing: ListingState) => StateChange | null) {
+function createStateHook(
+  getChange: (listing: ListingState) => StateChange | null,
+) {
   return (uid: string, now: number) =>
     changeOwnedListings(uid, (transaction, listing) => {
       const change = getChange(listing);
       if (change) {
-        writeListing(transaction, listing, { ...listing, ...change, updatedAt: now });
+        writeListing(transaction, listing, {
+          ...listing,
+          ...change,
+          updatedAt: now,
+        });
       }
     });
 }
@@ -45,17 +59,26 @@ function getHiddenState(listing: ListingState): StateChange | null {
     case 'approved':
       return { status: 'paused', pausedBy: 'account' };
     case 'pending':
-      return { status: 'draft', pausedBy: getModerationHold(listing) ?? 'account' };
+      return {
+        status: 'draft',
+        pausedBy: getModerationHold(listing) ?? 'account',
+      };
     default:
       return null;
   }
 }
 
-function getRestoredState({ status, pausedBy }: ListingState): StateChange | null {
+function getRestoredState({
+  status,
+  pausedBy,
+}: ListingState): StateChange | null {
   if (pausedBy !== 'account') {
     return null;
   }
-  return { status: status === 'paused' ? 'approved' : 'pending', pausedBy: null };
+  return {
+    status: status === 'paused' ? 'approved' : 'pending',
+    pausedBy: null,
+  };
 }
 
 export const accountHooks = {

@@ -13,7 +13,9 @@ export const deleteListing = defineCallable(
   deleteListingContract,
   'account',
   async ({ listingId }, { caller, now }) => {
-    const listing = toRecord<StoredListing>(await listingCollection.doc(listingId).get());
+    const listing = toRecord<StoredListing>(
+      await listingCollection.doc(listingId).get(),
+    );
     if (!listing) {
       return null;
     }

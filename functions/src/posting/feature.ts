@@ -3,9 +3,18 @@ import { accountHooks } from './accountHooks';
 import { deleteListing } from './deleteListing';
 import { saveListingDraft } from './saveListingDraft';
 import { submitListing } from './submitListing';
-import { deleteUnclaimedListing, saveUnclaimedListing } from './unclaimedListings';
+import {
+  deleteUnclaimedListing,
+  saveUnclaimedListing,
+} from './unclaimedListings';
 
 export const postingFeature: ServerFeature = {
-  callables: [saveListingDraft, submitListing, deleteListing, saveUnclaimedListing, deleteUnclaimedListing],
+  callables: [
+    saveListingDraft,
+    submitListing,
+    deleteListing,
+    saveUnclaimedListing,
+    deleteUnclaimedListing,
+  ],
   accountHooks,
 };

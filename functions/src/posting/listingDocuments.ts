@@ -2,17 +2,33 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError, hasErrorCode } from '../../../src/domain/callables/AppError';
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
-import { getListingContent, type ListingContent } from '../../../src/domain/listings/listing';
+import {
+  getListingContent,
+  type ListingContent,
+} from '../../../src/domain/listings/listing';
 import type { ListingTarget } from '../../../src/domain/posting/contracts';
-import { getAttachedPhotoIds, hasContent, type StoredListing } from '../../../src/domain/posting/storedListing';
+import {
+  getAttachedPhotoIds,
+  hasContent,
+  type StoredListing,
+} from '../../../src/domain/posting/storedListing';
 import { db } from '../core/admin';
 import { requireRecord, toRecord } from '../core/documents';
 import { createScopedId } from '../core/hashes';
 import { listingCollection } from '../listingIndex/publisher';
-import { assertPhotosOwned, markPhotosAttached, markPhotosUnattached } from '../photos/storage';
+import {
+  assertPhotosOwned,
+  markPhotosAttached,
+  markPhotosUnattached,
+} from '../photos/storage';
 
-export async function readListing(transaction: Transaction, listingId: string): Promise<StoredListing | null> {
-  return toRecord<StoredListing>(await transaction.get(listingCollection.doc(listingId)));
+export async function readListing(
+  transaction: Transaction,
+  listingId: string,
+): Promise<StoredListing | null> {
+  return toRecord<StoredListing>(
+    await transaction.get(listingCollection.doc(listingId)),
+  );
 }
 
 /** Resolves the id and the current document of `target`. Throws when its `listingId` is deleted. */
@@ -25,24 +41,43 @@ export async function readTarget(
   const snapshot = await transaction.get(listingCollection.doc(id));
   return {
     id,
-    previous: listingId ? requireRecord<StoredListing>(snapshot) : toRecord<StoredListing>(snapshot),
+    previous: listingId
+      ? requireRecord<StoredListing>(snapshot)
+      : toRecord<StoredListing>(snapshot),
   };
 }
 
-export function assertOwner(listing: StoredListing | null, callerId: string): void {
+export function assertOwner(
+  listing: StoredListing | null,
+  callerId: string,
+): void {
   if (listing && listing.ownerId !== callerId) {
     throw new AppError('common.permissionDenied', 'ownerId is not the caller');
   }
 }
 
-export function hasSameContent(listing: StoredListing | null, content: ListingContent): boolean {
-  return hasContent(listing) && isDeepStrictEqual(getListingContent(listing), content);
+export function hasSameContent(
+  listing: StoredListing | null,
+  content: ListingContent,
+): boolean {
+  return (
+    hasContent(listing) &&
+    isDeepStrictEqual(getListingContent(listing), content)
+  );
 }
 
-export async function assertCategoryKind(transaction: Transaction, { categoryId, kind }: ListingContent): Promise<void> {
-  const category = await transaction.get(db.collection('categories').doc(categoryId));
+export async function assertCategoryKind(
+  transaction: Transaction,
+  { categoryId, kind }: ListingContent,
+): Promise<void> {
+  const category = await transaction.get(
+    db.collection('categories').doc(categoryId),
+  );
   if (category.get('kind') !== kind) {
-    throw new AppError('posting.categoryChanged', `categoryId ${categoryId} is not a category of kind ${kind}`);
+    throw new AppError(
+      'posting.categoryChanged',
+      `categoryId ${categoryId} is not a category of kind ${kind}`,
+    );
   }
 }
 
@@ -62,15 +97,23 @@ export async function assertPhotosUsable(
         throw error;
       }
       const index = photoIds.indexOf(photoId);
-      throw new AppError('posting.photoExpired', `photos[${index}] is not a stored photo of the caller`, {
-        position: index + 1,
-      });
+      throw new AppError(
+        'posting.photoExpired',
+        `photos[${index}] is not a stored photo of the caller`,
+        {
+          position: index + 1,
+        },
+      );
     }
   }
 }
 
 /** Replaces `previous` with `listing`, and attaches and detaches photos to match. */
-export function writeListing(transaction: Transaction, previous: StoredListing | null, listing: StoredListing): void {
+export function writeListing(
+  transaction: Transaction,
+  previous: StoredListing | null,
+  listing: StoredListing,
+): void {
   const reference = listingCollection.doc(listing.id);
   const previousIds = getAttachedPhotoIds(previous);
   const photoIds = getAttachedPhotoIds(listing);
@@ -78,12 +121,26 @@ export function writeListing(transaction: Transaction, previous: StoredListing |
   const removedIds = previousIds.filter(id => !photoIds.includes(id));
   transaction.set(reference, toDocumentData(listing));
   markPhotosAttached(transaction, addedIds, reference.path);
-  markPhotosUnattached(transaction, removedIds, reference.path, listing.updatedAt);
+  markPhotosUnattached(
+    transaction,
+    removedIds,
+    reference.path,
+    listing.updatedAt,
+  );
 }
 
 /** Deletes the document and detaches its photos. */
-export function removeListing(transaction: Transaction, listing: StoredListing, now: number): void {
+export function removeListing(
+  transaction: Transaction,
+  listing: StoredListing,
+  now: number,
+): void {
   const reference = listingCollection.doc(listing.id);
   transaction.delete(reference);
-  markPhotosUnattached(transaction, getAttachedPhotoIds(listing), reference.path, now);
+  markPhotosUnattached(
+    transaction,
+    getAttachedPhotoIds(listing),
+    reference.path,
+    now,
+  );
 }

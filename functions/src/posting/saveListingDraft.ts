@@ -1,10 +1,18 @@
 import { AppError } from '../../../src/domain/callables/AppError';
 import { saveListingDraftContract } from '../../../src/domain/posting/contracts';
-import { applyDraft, isUnreviewed } from '../../../src/domain/posting/transitions';
+import {
+  applyDraft,
+  isUnreviewed,
+} from '../../../src/domain/posting/transitions';
 import { db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { consumeQuota, type Quota } from '../core/quotas';
-import { assertOwner, assertPhotosUsable, readTarget, writeListing } from './listingDocuments';
+import {
+  assertOwner,
+  assertPhotosUsable,
+  readTarget,
+  writeListing,
+} from './listingDocuments';
 
 const DRAFT_QUOTA: Quota = { name: 'listingDrafts', limit: 100, window: 'day' };
 
@@ -27,13 +35,19 @@ export const saveListingDraft = defineCallable(
       assertOwner(previous, caller.id);
       if (previous && !isUnreviewed(previous.status)) {
         throw new AppError(
-          target.listingId ? 'posting.alreadyReviewed' : 'common.alreadySubmitted',
+          target.listingId
+            ? 'posting.alreadyReviewed'
+            : 'common.alreadySubmitted',
           `status must be draft or pending, received ${previous.status}`,
         );
       }
       await assertPhotosUsable(transaction, previous, values.photos, caller.id);
       await consumeQuota(transaction, DRAFT_QUOTA, caller.id, now);
-      writeListing(transaction, previous, applyDraft({ id, ownerId: caller.id }, previous, values, now));
+      writeListing(
+        transaction,
+        previous,
+        applyDraft({ id, ownerId: caller.id }, previous, values, now),
+      );
       return { listingId: id };
     });
   },

@@ -1,5 +1,8 @@
 import { AppError } from '../../../src/domain/callables/AppError';
-import { deleteUnclaimedListingContract, saveUnclaimedListingContract } from '../../../src/domain/posting/contracts';
+import {
+  deleteUnclaimedListingContract,
+  saveUnclaimedListingContract,
+} from '../../../src/domain/posting/contracts';
 import type { StoredListing } from '../../../src/domain/posting/storedListing';
 import { createListingState } from '../../../src/domain/posting/transitions';
 import { db } from '../core/admin';
@@ -7,7 +10,15 @@ import { addAuditEntry } from '../core/audit';
 import { defineCallable } from '../core/callable';
 import { listingCollection } from '../listingIndex/publisher';
 import { clearPhotoOwner } from '../photos/storage';
-import { assertCategoryKind, assertPhotosUsable, hasSameContent, readListing, readTarget, removeListing, writeListing } from './listingDocuments';
+import {
+  assertCategoryKind,
+  assertPhotosUsable,
+  hasSameContent,
+  readListing,
+  readTarget,
+  removeListing,
+  writeListing,
+} from './listingDocuments';
 
 function assertUnclaimed(listing: StoredListing | null): void {
   if (listing?.ownerId) {
@@ -26,17 +37,27 @@ export const saveUnclaimedListing = defineCallable(
         return { listingId: id };
       }
       await assertCategoryKind(transaction, content);
-      await assertPhotosUsable(transaction, previous, content.photos, caller.id);
+      await assertPhotosUsable(
+        transaction,
+        previous,
+        content.photos,
+        caller.id,
+      );
 
       writeListing(transaction, previous, {
-        ...(previous ?? createListingState({ id, ownerId: null }, 'approved', now)),
+        ...(previous ??
+          createListingState({ id, ownerId: null }, 'approved', now)),
         ...content,
         updatedAt: now,
       });
       clearPhotoOwner(transaction, content.photos);
       addAuditEntry(
         transaction,
-        { moderatorId: caller.id, action: saveUnclaimedListingContract.name, targetPath: listingCollection.doc(id).path },
+        {
+          moderatorId: caller.id,
+          action: saveUnclaimedListingContract.name,
+          targetPath: listingCollection.doc(id).path,
+        },
         now,
       );
       return { listingId: id };
@@ -54,7 +75,11 @@ export const deleteUnclaimedListing = defineCallable(
         removeListing(transaction, listing, now);
         addAuditEntry(
           transaction,
-          { moderatorId: caller.id, action: deleteUnclaimedListingContract.name, targetPath: listingCollection.doc(listingId).path },
+          {
+            moderatorId: caller.id,
+            action: deleteUnclaimedListingContract.name,
+            targetPath: listingCollection.doc(listingId).path,
+          },
           now,
         );
       }

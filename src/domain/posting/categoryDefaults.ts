@@ -25,15 +25,23 @@ const CATEGORY_ATTRIBUTES: Record<string, Attributes> = {
   'online-earning': { jobType: 'online' },
 };
 
-export function getDefaultPriceUnit({ kind, attrs }: Pick<ListingFormValues, 'kind' | 'attrs'>): PriceUnit {
+export function getDefaultPriceUnit({
+  kind,
+  attrs,
+}: Pick<ListingFormValues, 'kind' | 'attrs'>): PriceUnit {
   if (kind === 'rental' || kind === 'hotel') {
     return 'perDay';
   }
-  return kind === 'property' && attrs.offerType === 'rent' ? 'perMonth' : 'fixed';
+  return kind === 'property' && attrs.offerType === 'rent'
+    ? 'perMonth'
+    : 'fixed';
 }
 
 /** Returns `values` in `category`, with the choices that the category implies. */
-export function applyCategory(values: ListingFormValues, { id, kind }: Pick<Category, 'id' | 'kind'>): ListingFormValues {
+export function applyCategory(
+  values: ListingFormValues,
+  { id, kind }: Pick<Category, 'id' | 'kind'>,
+): ListingFormValues {
   if (id === values.categoryId && kind === values.kind) {
     return values;
   }
@@ -45,6 +53,8 @@ export function applyCategory(values: ListingFormValues, { id, kind }: Pick<Cate
     ...(size ? { sizeUnit } : {}),
   };
   // A typed size or price keeps its unit.
-  const priceUnit = values.priceBDT ? values.priceUnit : getDefaultPriceUnit({ kind, attrs });
+  const priceUnit = values.priceBDT
+    ? values.priceUnit
+    : getDefaultPriceUnit({ kind, attrs });
   return { ...values, categoryId: id, kind, attrs, priceUnit };
 }

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { LISTING_KINDS } from '../categories/category';
 import { areaIdSchema, type AreaId } from '../geo/areas';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates';
-import { getListingContent, MAX_PHOTO_COUNT, PRICE_UNITS, type ListingContent } from '../listings/listing';
+import {
+  getListingContent,
+  MAX_PHOTO_COUNT,
+  PRICE_UNITS,
+  type ListingContent,
+} from '../listings/listing';
 import { clockTimeSchema, weekdaySchema } from '../time/dhakaTime';
 import { documentIdSchema } from '../validation/fields';
 import { submittedContentSchema, unclaimedContentSchema } from './submission';
@@ -24,7 +29,13 @@ export const listingFormValuesSchema = z.object({
   lng: longitudeSchema.nullable(),
   priceBDT: z.string(),
   priceUnit: z.enum(PRICE_UNITS),
-  hours: z.array(z.object({ days: z.array(weekdaySchema), open: clockTimeSchema, close: clockTimeSchema })),
+  hours: z.array(
+    z.object({
+      days: z.array(weekdaySchema),
+      open: clockTimeSchema,
+      close: clockTimeSchema,
+    }),
+  ),
   photos: z.array(documentIdSchema).max(MAX_PHOTO_COUNT),
   /** May hold fields of other kinds, so that changing the category loses no input. */
   attrs: z.record(
@@ -35,7 +46,10 @@ export const listingFormValuesSchema = z.object({
 
 export type ListingFormValues = z.infer<typeof listingFormValuesSchema>;
 
-export function createBlankValues(area: AreaId, phone: string): ListingFormValues {
+export function createBlankValues(
+  area: AreaId,
+  phone: string,
+): ListingFormValues {
   return {
     categoryId: '',
     kind: 'place',
@@ -72,9 +86,15 @@ export function toFormValues(
 }
 
 /** Returns the attributes that other choices make meaningless, such as the bedrooms of land. */
-export function getInapplicableAttributes({ propertyType, offerType, vehicle }: ListingFormValues['attrs']): string[] {
+export function getInapplicableAttributes({
+  propertyType,
+  offerType,
+  vehicle,
+}: ListingFormValues['attrs']): string[] {
   return [
-    ...(propertyType === 'land' ? ['bedroomCount', 'bathroomCount', 'tenantType'] : []),
+    ...(propertyType === 'land'
+      ? ['bedroomCount', 'bathroomCount', 'tenantType']
+      : []),
     ...(offerType === 'sale' ? ['tenantType'] : []),
     ...(vehicle === 'truck' ? ['seatCount'] : []),
     ...(vehicle !== 'truck' && vehicle !== 'other' ? ['tonnage'] : []),
@@ -87,9 +107,19 @@ function toContentInput(values: ListingFormValues): unknown {
   return {
     ...values,
     priceUnit: values.priceBDT.trim() === '' ? null : values.priceUnit,
-    attrs: Object.fromEntries(Object.entries(values.attrs).filter(([name]) => !inapplicableNames.includes(name))),
+    attrs: Object.fromEntries(
+      Object.entries(values.attrs).filter(
+        ([name]) => !inapplicableNames.includes(name),
+      ),
+    ),
   };
 }
 
-export const ownerFormSchema = z.preprocess(toContentInput, submittedContentSchema);
-export const unclaimedFormSchema = z.preprocess(toContentInput, unclaimedContentSchema);
+export const ownerFormSchema = z.preprocess(
+  toContentInput,
+  submittedContentSchema,
+);
+export const unclaimedFormSchema = z.preprocess(
+  toContentInput,
+  unclaimedContentSchema,
+);

@@ -24,7 +24,11 @@ export function canOwnerResume({ status, pausedBy }: ListingState): boolean {
   return status === 'paused' && pausedBy === 'owner';
 }
 
-export function createListingState(identity: ListingIdentity, status: ListingStatus, now: number): ListingState {
+export function createListingState(
+  identity: ListingIdentity,
+  status: ListingStatus,
+  now: number,
+): ListingState {
   return {
     ...identity,
     status,
