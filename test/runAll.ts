@@ -1,4 +1,4 @@
-/** Runs every test layer, in two concurrent groups that each have their own emulators. */
+/** Runs every test layer, in concurrent groups that each have their own emulators. */
 import { portOffset } from '../dev/emulators/environment';
 import { runCommand } from '../dev/processes/lifecycle';
 import { runProcess } from '../dev/processes/runProcess';
@@ -6,18 +6,11 @@ import { runProcess } from '../dev/processes/runProcess';
 /** Keeps the groups' ports apart from each other and from those of `npm run dev`. */
 const PORT_OFFSET_STEP = 10;
 
-/** Jest project names. `production` checks the queries of its own group, so both end with it. */
+/** Jest project names. `production` checks the queries of its own group, so each ends with it. */
 const PROJECT_GROUPS = [
-  [
-    'domain',
-    'native-projects',
-    'native-android',
-    'native-ios',
-    'rules',
-    'acceptance',
-    'production',
-  ],
-  ['functions', 'preview', 'production'],
+  ['acceptance'],
+  ['domain', 'rules', 'functions'],
+  ['native-projects', 'native-android', 'native-ios', 'preview'],
 ];
 
 runCommand(async () => {
@@ -25,7 +18,14 @@ runCommand(async () => {
     PROJECT_GROUPS.map((projects, index) =>
       runProcess(
         'node',
-        ['--import', 'tsx', 'test/run.ts', '--selectProjects', ...projects],
+        [
+          '--import',
+          'tsx',
+          'test/run.ts',
+          '--selectProjects',
+          ...projects,
+          'production',
+        ],
         {
           MOHONA_PORT_OFFSET: String(
             portOffset + (index + 1) * PORT_OFFSET_STEP,
