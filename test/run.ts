@@ -2,7 +2,7 @@
 import { ports } from '../dev/emulators/environment';
 import { launchEmulators } from '../dev/emulators/launch';
 import { startPreviewServer } from '../dev/preview/server';
-import { registerCleanup, runCommand } from '../dev/processes/lifecycle';
+import { runCommand } from '../dev/processes/lifecycle';
 import { assertPortsFree } from '../dev/processes/prerequisites';
 import { runProcess } from '../dev/processes/runProcess';
 import { findChromium } from '../dev/screenshots/browser';
