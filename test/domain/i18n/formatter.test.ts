@@ -35,10 +35,10 @@ it.each([
 );
 
 it.each([
-  [447, '450 m'],
-  [997, '1 km'],
-  [1240, '1.2 km'],
-  [14_400, '14 km'],
+  [447, '450\u00a0m'],
+  [997, '1\u00a0km'],
+  [1240, '1.2\u00a0km'],
+  [14_400, '14\u00a0km'],
 ])('rounds %d metres to %s', (meters, expectedText) => {
   expect(english.formatDistance(meters)).toBe(expectedText);
 });
