@@ -17,6 +17,7 @@ import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakeDevice, setConnected } from '../fakes/fakeDevice';
 import { browserDatePicker, browserPhotos } from './browserPickers';
 import type { PreviewSetup } from './previewSetup';
+import { emulateTextScale } from './textScale';
 
 /** Defined by dev/preview/server.ts. */
 declare const PORT_OFFSET: number;
@@ -70,6 +71,7 @@ async function startApp(setup?: PreviewSetup): Promise<() => void> {
 
 let runningApp = startApp();
 
+window.emulateTextScale = emulateTextScale;
 window.restartPreview = async setup => {
   await runningApp.then(stopApp => stopApp(), console.error);
   history.replaceState(null, '', `/${setup.path}`);

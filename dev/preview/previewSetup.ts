@@ -12,5 +12,6 @@ declare global {
   interface Window {
     /** Starts a new app instance for a screenshot scene, which is faster than a page load. */
     restartPreview(setup: PreviewSetup): Promise<void>;
+    emulateTextScale(fontScale: number): void;
   }
 }

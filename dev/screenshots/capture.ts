@@ -1,6 +1,7 @@
 /** `npm run screenshots`: writes every scene to screenshots/. See docs/development.md for the options. */
 import { ports } from '../emulators/environment';
 import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
 import { z } from 'zod';
 import { readUser } from '../../functions/src/core/access';
 import { LANGUAGES } from '../../src/domain/text/language';
@@ -14,6 +15,7 @@ import { startSmsGateway } from '../smsGateway';
 import { findAccessibilityViolations } from './accessibility';
 import { launchBrowser } from './browser';
 import { loadScenes } from './loadScenes';
+import type { Scene } from './scene';
 import { createSceneRunner, type Viewport } from './sceneRunner';
 
 const { values: options, positionals: namePrefixes } = parseArgs({
@@ -27,15 +29,10 @@ const { values: options, positionals: namePrefixes } = parseArgs({
   },
 });
 
-const viewports = options.language.flatMap(language =>
-  options.width.map((width): Viewport => ({
-    language: z.enum(LANGUAGES).parse(language),
-    width: Number(width),
-    textScale: Number(options['text-scale']),
-  })),
-);
+const languages = z.array(z.enum(LANGUAGES)).parse(options.language);
+const textScale = Number(options['text-scale']);
 
-function getOutputDirectory({ language, width, textScale }: Viewport): string {
+function getOutputDirectory({ language, width }: Viewport): string {
   return `screenshots/${language}-${width}${textScale === 1 ? '' : `-x${textScale}`}`;
 }
 
@@ -44,6 +41,33 @@ async function ensureSampleDistrict(): Promise<void> {
     await resetEmulators();
     await loadSampleDistrict();
   }
+}
+
+/** Writes one screenshot per scene and resolves the number of errors and violations. */
+async function captureScenes(
+  browser: Browser,
+  scenes: Scene[],
+  viewport: Viewport,
+): Promise<number> {
+  const { page, openScene, waitForImages } = await createSceneRunner(
+    browser,
+    viewport,
+  );
+  let problemCount = 0;
+  for (const scene of scenes) {
+    const errors = await openScene(scene);
+    const outputPath = `${getOutputDirectory(viewport)}/${scene.name}.png`;
+    await waitForImages();
+    await page.screenshot({ path: outputPath });
+    const problems = [
+      ...errors,
+      ...(options.axe ? await findAccessibilityViolations(page) : []),
+    ];
+    console.log([outputPath, ...problems].join('\n  '));
+    problemCount += problems.length;
+  }
+  await page.close();
+  return problemCount;
 }
 
 runCommand(async () => {
@@ -68,24 +92,13 @@ runCommand(async () => {
   ]);
 
   let problemCount = 0;
-  for (const viewport of viewports) {
-    const { page, openScene, waitForImages } = await createSceneRunner(
-      browser,
-      viewport,
+  for (const width of options.width.map(Number)) {
+    const problemCounts = await Promise.all(
+      languages.map(language =>
+        captureScenes(browser, scenes, { language, width, textScale }),
+      ),
     );
-    for (const scene of scenes) {
-      const errors = await openScene(scene);
-      const outputPath = `${getOutputDirectory(viewport)}/${scene.name}.png`;
-      await waitForImages();
-      await page.screenshot({ path: outputPath });
-      const problems = [
-        ...errors,
-        ...(options.axe ? await findAccessibilityViolations(page) : []),
-      ];
-      console.log([outputPath, ...problems].join('\n  '));
-      problemCount += problems.length;
-    }
-    await page.close();
+    problemCount += problemCounts.reduce((sum, count) => sum + count);
   }
   return problemCount > 0 ? 1 : 0;
 });

@@ -28,27 +28,6 @@ async function waitUntilLoaded(page: Page): Promise<void> {
   } while (await indicator.isVisible());
 }
 
-/**
- * A browser has no system text size, so this scales the text styles. It ignores
- * `maxFontSizeMultiplier`, and so enlarges tab and tile labels more than a phone does.
- */
-function scaleText(page: Page, textScale: number): Promise<void> {
-  return page.evaluate(scale => {
-    const rules = [...document.styleSheets].flatMap(sheet => [
-      ...sheet.cssRules,
-    ]);
-    for (const { style } of rules.filter(
-      rule => rule instanceof CSSStyleRule,
-    )) {
-      for (const property of ['fontSize', 'lineHeight'] as const) {
-        if (style[property].endsWith('px')) {
-          style[property] = `${parseFloat(style[property]) * scale}px`;
-        }
-      }
-    }
-  }, textScale);
-}
-
 function createSceneContext(page: Page, language: Language): SceneContext {
   /** The topmost sheet if one is open, else the page. */
   const activeLayer = page.locator('body, [aria-modal=true]').last();
@@ -156,7 +135,9 @@ export async function createSceneRunner(
     }
   });
   const cacheItems = await downloadCacheItems(page);
-  await scaleText(page, textScale);
+  if (textScale !== 1) {
+    await page.evaluate(scale => window.emulateTextScale(scale), textScale);
+  }
 
   async function openScene(scene: Scene): Promise<string[]> {
     await playScene(page, scene, language, cacheItems).catch(error =>
