@@ -14,6 +14,8 @@ export const SAMPLE_LOGINS = {
   owner: { name: 'আবদুল করিম', phone: '01000000007' },
   /** Has no confirmed phone and no activity. */
   newcomer: { name: 'মিতু আক্তার', phone: null },
+  /** The moderation sample suspends it. */
+  suspended: { name: 'বাবুল মিয়া', phone: '01000000008' },
 } satisfies Record<string, Pick<User, 'name' | 'phone'> & Partial<User>>;
 
 export type SampleLogin = keyof typeof SAMPLE_LOGINS;

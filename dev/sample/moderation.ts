@@ -27,11 +27,6 @@ const RECRUITER = {
   name: 'সোহেল রানা',
   phone: '01000004302',
 };
-const SUSPENDED_USER = {
-  id: 'sample-suspended',
-  name: 'বাবুল মিয়া',
-  phone: '01000004303',
-};
 
 const PHARMACY = {
   categoryId: 'pharmacy',
@@ -181,7 +176,7 @@ async function loadReports(now: number): Promise<void> {
 
 async function loadHistory(now: number): Promise<void> {
   await suspendAccount.run(
-    { userId: SUSPENDED_USER.id, reason: 'হয়রানি বা হুমকি' },
+    { userId: 'sample-suspended', reason: 'হয়রানি বা হুমকি' },
     MODERATOR_ID,
     now - DAY_MS,
   );
@@ -204,9 +199,7 @@ async function loadHistory(now: number): Promise<void> {
 export async function loadSampleModeration({
   now,
 }: SampleContext): Promise<void> {
-  await Promise.all(
-    [TRADER, RECRUITER, SUSPENDED_USER].map(account => createAccount(account)),
-  );
+  await Promise.all([TRADER, RECRUITER].map(account => createAccount(account)));
   await loadListings(now);
   await Promise.all([loadReports(now), loadHistory(now)]);
 }

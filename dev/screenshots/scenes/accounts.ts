@@ -100,18 +100,7 @@ export const scenes: Scene[] = [
     act: ({ scrollToEnd }) => scrollToEnd(),
   },
   { name: 'profile-moderator', path: 'profile', login: 'moderator' },
-  {
-    name: 'profile-suspended',
-    path: 'profile',
-    async act(context) {
-      const { fill, page, press, t } = context;
-      await press(t('accounts.profile.guest.action'));
-      await openEmailForm(context, getSampleEmail('suspended'));
-      await fill(t('accounts.email.password'), SAMPLE_PASSWORD);
-      await press(t('accounts.email.signIn.action'));
-      await page.getByText(t('accounts.profile.suspended')).waitFor();
-    },
-  },
+  { name: 'profile-suspended', path: 'profile', login: 'suspended' },
   { name: 'profile-edit', path: 'profile/edit', login: 'resident' },
   {
     name: 'profile-language',
