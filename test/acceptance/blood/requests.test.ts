@@ -113,7 +113,7 @@ it('shows a request as closed once neededBy has passed, before the scheduled job
   });
 
   expect(await app.findByText('Closed')).toBeOnTheScreen();
-  expect(app.queryByText('I can donate')).toBeNull();
+  expect(app.queryByText('I can donate')).not.toBeOnTheScreen();
 });
 
 it('shares a request as text with its link', async () => {

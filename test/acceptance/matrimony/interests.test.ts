@@ -32,8 +32,8 @@ it('acceptance 8: hides the phone until the interest is accepted, then shows it 
   await groomApp.press('Send interest: Sadia');
   await groomApp.findByText('Waiting for an answer');
   await brideApp.findByText('Tanvir, 26');
-  expect(groomApp.queryByText(formatPhone(bride.phone!))).toBeNull();
-  expect(brideApp.queryByText(formatPhone(groom.phone!))).toBeNull();
+  expect(groomApp.queryByText(formatPhone(bride.phone!))).not.toBeOnTheScreen();
+  expect(brideApp.queryByText(formatPhone(groom.phone!))).not.toBeOnTheScreen();
 
   await brideApp.press('Accept: Tanvir');
   await brideApp.press('Yes, accept');
@@ -99,7 +99,7 @@ it('shows a declined sender no way to send again', async () => {
   const groomApp = await openBrideAsGroom();
 
   expect(await groomApp.findByText('Not accepted')).toBeOnTheScreen();
-  expect(groomApp.queryByText('Send interest')).toBeNull();
+  expect(groomApp.queryByText('Send interest')).not.toBeOnTheScreen();
 });
 
 it('hides the phone after an accepted interest is withdrawn', async () => {
@@ -110,7 +110,7 @@ it('hides the phone after an accepted interest is withdrawn', async () => {
   await app.press('Yes, withdraw');
 
   await app.findByText('Phone shown once accepted');
-  expect(app.queryByText(formatPhone(bride.phone!))).toBeNull();
+  expect(app.queryByText(formatPhone(bride.phone!))).not.toBeOnTheScreen();
 });
 
 it('filters by religion and by an age typed in Bangla digits', async () => {
@@ -136,7 +136,7 @@ it('filters by religion and by an age typed in Bangla digits', async () => {
 
   await app.findByText('Age 18–30');
   await app.findByText('Puja, 24');
-  expect(app.queryByText(/Rupa|Sadia/)).toBeNull();
+  expect(app.queryByText(/Rupa|Sadia/)).not.toBeOnTheScreen();
 });
 
 it('removes a blocked member from the results', async () => {

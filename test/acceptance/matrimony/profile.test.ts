@@ -24,7 +24,7 @@ it('explains privacy to a guest and shows no profiles', async () => {
   const app = await renderApp({ link: 'matrimony' });
 
   expect(await app.findByText('Your number stays private')).toBeOnTheScreen();
-  expect(app.queryByText(/Sadia/)).toBeNull();
+  expect(app.queryByText(/Sadia/)).not.toBeOnTheScreen();
 });
 
 it('lets a resident browse once they have created a profile', async () => {

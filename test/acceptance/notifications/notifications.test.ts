@@ -70,7 +70,7 @@ describe('the list', () => {
     await app.press('Mark all as read');
 
     await waitForUnseenCount(0);
-    expect(app.queryByText('New')).toBeNull();
+    expect(app.queryByText('New')).not.toBeOnTheScreen();
   });
 
   it('asks a guest to sign in', async () => {
@@ -214,7 +214,7 @@ describe('the settings', () => {
     await app.press('Turn on');
 
     await waitFor(() =>
-      expect(app.queryByText(/turned off on this phone/)).toBeNull(),
+      expect(app.queryByText(/turned off on this phone/)).not.toBeOnTheScreen(),
     );
   });
 });

@@ -79,7 +79,7 @@ it('clears an optional choice on a second tap', async () => {
 
   expect(
     app.queryByRole('radio', { name: /^Family/, checked: true }),
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });
 
 it('goes back from a group of categories to all categories', async () => {
@@ -90,7 +90,7 @@ it('goes back from a group of categories to all categories', async () => {
 
   await app.press('Back');
 
-  expect(app.queryByText('Pharmacy')).toBeNull();
+  expect(app.queryByText('Pharmacy')).not.toBeOnTheScreen();
   expect(app.getByText('What are you posting?')).toBeOnTheScreen();
 });
 
@@ -102,7 +102,7 @@ it('requires visiting hours of a doctor until they are added', async () => {
   await app.press('Fridays only');
 
   await waitFor(() =>
-    expect(app.queryByText(/^Add the visiting hours/)).toBeNull(),
+    expect(app.queryByText(/^Add the visiting hours/)).not.toBeOnTheScreen(),
   );
 });
 
@@ -264,7 +264,7 @@ it('goes back through the steps, then asks before discarding the input', async (
   await app.press('Discard');
 
   await waitFor(() =>
-    expect(app.queryByText('Tell people about it')).toBeNull(),
+    expect(app.queryByText('Tell people about it')).not.toBeOnTheScreen(),
   );
   expect(app.device.storage.get('storedValues')).not.toContain('Station Road');
 });

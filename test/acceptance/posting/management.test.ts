@@ -74,7 +74,7 @@ describe('My Listings', () => {
 
     await app.findByText(/^It was paused after reports/);
 
-    expect(app.queryByText('Resume')).toBeNull();
+    expect(app.queryByText('Resume')).not.toBeOnTheScreen();
   });
 
   it('shows a refusal by the rules in Bangla', async () => {
@@ -145,7 +145,9 @@ describe('Unclaimed Listings', () => {
 
     await app.fill('Search', '01000-000021');
 
-    await waitFor(() => expect(app.queryByText('Padma Pharmacy')).toBeNull());
+    await waitFor(() =>
+      expect(app.queryByText('Padma Pharmacy')).not.toBeOnTheScreen(),
+    );
     expect(await app.findByText('Meghna Pharmacy')).toBeOnTheScreen();
   });
 

@@ -142,7 +142,7 @@ describe('an edit that invalidates a booking', () => {
     await app.press('Cancel bookings and save');
 
     expect(await app.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
-    expect(app.queryByText('Discard your changes?')).toBeNull();
+    expect(app.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   });
 
   it('lists a booking that arrived meanwhile before cancelling it', async () => {

@@ -108,7 +108,7 @@ it('shows the reason for a closed date instead of Book', async () => {
   const app = await renderApp(getLaunchOptions());
 
   expect(await app.findByText('Dense fog')).toBeOnTheScreen();
-  expect(app.queryByText('Book seats')).toBeNull();
+  expect(app.queryByText('Book seats')).not.toBeOnTheScreen();
 });
 
 it('dials the counter of a departure without seatsTotal', async () => {
@@ -159,7 +159,7 @@ it('finds a stop by its name in the other language', async () => {
   await app.fill('Search', 'মোহনপুর');
 
   expect(app.getByRole('radio', { name: 'Mohonpur' })).toBeOnTheScreen();
-  expect(app.queryByRole('radio', { name: 'Sadarghat' })).toBeNull();
+  expect(app.queryByRole('radio', { name: 'Sadarghat' })).not.toBeOnTheScreen();
 });
 
 it('shows the last route without seat counts after an offline restart', async () => {
@@ -177,7 +177,7 @@ it('shows the last route without seat counts after an offline restart', async ()
     await app.findByRole('button', { name: 'Book seats: MV Test, 12:30 am' }),
   ).toBeDisabled();
   expect(app.getByText(/booking need a connection/)).toBeOnTheScreen();
-  expect(app.queryByText(/seats left/)).toBeNull();
+  expect(app.queryByText(/seats left/)).not.toBeOnTheScreen();
 });
 
 it('shows an empty state for a mode without departures', async () => {

@@ -184,6 +184,6 @@ describe('recent searches', () => {
 
     await app.press('Clear all');
 
-    expect(app.queryByText('Recent searches')).toBeNull();
+    expect(app.queryByText('Recent searches')).not.toBeOnTheScreen();
   });
 });
