@@ -1,14 +1,12 @@
 import { FieldPath, type Query } from 'firebase-admin/firestore';
-import { SEARCH_KEY_VERSION } from '../../../src/domain/search/searchKeys';
 import { MINUTE_MS } from '../../../src/domain/time/dhakaTime';
+import { readCheckedAt, writeCheckpoint } from './checkpoint';
 import {
   approvedListings,
   listingCollection,
   publishAllListings,
   publishListings,
-  readCheckpoint,
   readDocumentIds,
-  writeCheckpoint,
 } from './publisher';
 import { countPublishedSummaries, readPublishedSummaries } from './shardGroup';
 
@@ -70,17 +68,17 @@ async function reconcileCounts(): Promise<void> {
   );
 }
 
-/** Publishes the changes that the trigger missed, or everything after a new `SEARCH_KEY_VERSION`. */
+/** Publishes the changes that the trigger missed, or everything when the summaries are outdated. */
 export async function repairListingIndex(now: number): Promise<void> {
-  const checkpoint = await readCheckpoint();
-  if (checkpoint?.searchKeyVersion !== SEARCH_KEY_VERSION) {
+  const checkedAt = await readCheckedAt();
+  if (checkedAt === null) {
     await publishAllListings(now);
     return;
   }
   const changedListings = listingCollection.where(
     'updatedAt',
     '>=',
-    new Date(checkpoint.checkedAt - COMMIT_DELAY_MS),
+    new Date(checkedAt - COMMIT_DELAY_MS),
   );
   await publishListings(await readDocumentIds(changedListings));
   await reconcileCounts();

@@ -1,5 +1,4 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import { toDocumentData } from '../../../src/domain/documents/timestamps';
 import {
   createListingSummary,
   type ListingSummary,
@@ -7,7 +6,8 @@ import {
 import type { Listing } from '../../../src/domain/listings/listing';
 import { SEARCH_KEY_VERSION } from '../../../src/domain/search/searchKeys';
 import { db } from '../core/admin';
-import { requireRecord, toRecord } from '../core/documents';
+import { requireRecord } from '../core/documents';
+import { writeCheckpoint } from './checkpoint';
 import {
   getGroupId,
   readPublishedGroupIds,
@@ -18,30 +18,12 @@ import {
 
 const CONCURRENT_GROUP_COUNT = 8;
 
-const checkpointReference = db.doc('publisher/checkpoint');
-
 export const listingCollection = db.collection('listings');
 export const approvedListings = listingCollection.where(
   'status',
   '==',
   'approved',
 );
-
-/** Every change before `checkedAt` is published, with keys of `searchKeyVersion`. */
-interface Checkpoint {
-  checkedAt: number;
-  searchKeyVersion: number;
-}
-
-export async function readCheckpoint(): Promise<Checkpoint | null> {
-  return toRecord<Checkpoint>(await checkpointReference.get());
-}
-
-export async function writeCheckpoint(checkedAt: number): Promise<void> {
-  await checkpointReference.set(
-    toDocumentData({ checkedAt, searchKeyVersion: SEARCH_KEY_VERSION }),
-  );
-}
 
 export async function readDocumentIds(query: Query): Promise<string[]> {
   const { docs } = await query.select().get();

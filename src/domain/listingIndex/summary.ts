@@ -5,6 +5,9 @@ import type { ListingAttributes } from '../listings/attributes';
 import type { Listing, PriceUnit } from '../listings/listing';
 import { createSearchKeys, type SearchKeys } from '../search/searchKeys';
 
+/** Increment whenever `createListingSummary` returns another result for the same listing. */
+export const SUMMARY_VERSION = 2;
+
 /** The attributes that rows show and category filters use. */
 export type SummaryAttributes = Partial<
   Pick<ListingAttributes<'doctor'>, 'speciality'> &
@@ -51,16 +54,35 @@ function getSummaryAttributes({ kind, attrs }: Listing): SummaryAttributes {
   }
 }
 
+/** Returns the typed attributes that say what a listing offers or who is behind it. */
+function getSearchableAttributes({ kind, attrs }: Listing): string[] {
+  switch (kind) {
+    case 'doctor':
+      return [attrs.speciality, attrs.chamber];
+    case 'contact':
+      return [attrs.designation, attrs.organisation];
+    case 'service':
+    case 'wedding':
+      return [attrs.services];
+    case 'lawyer':
+      return [attrs.practiceAreas];
+    case 'rental':
+      return [attrs.model];
+    case 'job':
+      return [attrs.employer];
+    default:
+      return [];
+  }
+}
+
 /** Six decimals are 11 cm. The further digits of a map pin would only enlarge the download. */
 function roundDegrees(degrees: number | null): number | null {
   return degrees && Number(degrees.toFixed(6));
 }
 
 export function createListingSummary(listing: Listing): ListingSummary {
-  const attrs = getSummaryAttributes(listing);
   const searchableText = [
-    attrs.speciality,
-    attrs.designation,
+    ...getSearchableAttributes(listing),
     listing.description,
     listing.address,
   ].join(' ');
@@ -77,7 +99,7 @@ export function createListingSummary(listing: Listing): ListingSummary {
     priceUnit: listing.priceUnit,
     coverPhotoId: listing.photos[0] ?? null,
     openIntervals: toWeekIntervals(listing.hours),
-    attrs,
+    attrs: getSummaryAttributes(listing),
     searchKeys: createSearchKeys(listing.title, searchableText),
   };
 }

@@ -10,7 +10,7 @@ import type { Listing } from '../../../src/domain/listings/listing';
 import { SEARCH_KEY_VERSION } from '../../../src/domain/search/searchKeys';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time/dhakaTime';
 import { buildListing } from '../../fixtures/directory';
-import { writeRecord } from '../../fixtures/documents';
+import { deleteRecord, writeRecord } from '../../fixtures/documents';
 import {
   publishSummaries,
   readPublishedIds,
@@ -92,6 +92,20 @@ describe('repairListingIndex', () => {
 
     const titles = (await readPublishedSummaries()).map(({ title }) => title);
     expect(titles).toEqual(listings.map(({ title }) => title));
+  });
+
+  it('republishes every listing when the checkpoint has no summaryVersion', async () => {
+    const [listing] = await publishOldListings(1);
+    await saveListings([{ ...listing, title: 'Reread' }]);
+    await deleteRecord('publisher/checkpoint');
+    await writeRecord('publisher/checkpoint', {
+      checkedAt: PUBLISHED_AT,
+      searchKeyVersion: SEARCH_KEY_VERSION,
+    });
+
+    await repairListingIndex(NOW);
+
+    expect(await readPublishedSummaries()).toMatchObject([{ title: 'Reread' }]);
   });
 
   it('rebuilds shards of an earlier searchKeyVersion from the listings', async () => {
