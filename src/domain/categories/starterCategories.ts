@@ -257,6 +257,7 @@ const CATEGORY_TREE: CategoryBranch[] = [
       'কারিগর',
       'mistri',
       'meramot',
+      'repair',
       'handyman',
       'technician',
     ],

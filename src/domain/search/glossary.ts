@@ -1,9 +1,9 @@
 import { toPhoneticKey } from './phoneticKey';
+import { SCORES } from './scores';
 import { joinWords } from './searchKeys';
 import { tokenizeText } from './tokenize';
 import { createPhoneticVocabulary } from './vocabulary';
 import { createWordMatcher } from './wordMatcher';
-import { SCORES } from './scores';
 
 /**
  * Common words that names translate or abbreviate instead of transliterating.
@@ -22,6 +22,7 @@ const SYNONYM_GROUPS = [
   'government govt gov সরকারি',
   'district জেলা',
   'municipal municipality পৌর পৌরসভা',
+  'dc ডিসি deputycommissioner জেলাপ্রশাসক',
   'council পরিষদ',
   'office কার্যালয়',
   'department বিভাগ অধিদপ্তর',

@@ -2,6 +2,7 @@ import type { Category } from '../categories/category';
 import { sortByLocation, type Ordering } from '../geo/ranking';
 import type { ListingPredicate } from '../listingIndex/filters';
 import type { ListingSummary } from '../listingIndex/summary';
+import { isMobilePhone } from '../text/phone';
 import { createFacetIndex, type FacetMatch } from './facets';
 import { appendValue } from './multimap';
 import type { Query } from './query';
@@ -10,6 +11,7 @@ import {
   findPartialMatches,
   groupByRelevance,
 } from './relevance';
+import { SCORES } from './scores';
 import { addMatches, createTextIndex, type WordScores } from './textIndex';
 
 const MAX_PARTIAL_MATCH_COUNT = 20;
@@ -20,6 +22,15 @@ export interface ListingResults {
   isPartial: boolean;
   /** The number of complete matches that the filter removed. */
   excludedCount: number;
+}
+
+/** Returns whether some required word of `query` names neither a category nor an area. */
+function hasFreeText(query: Query, facets: FacetMatch[]): boolean {
+  return query.words.some(
+    (_word, wordIndex) =>
+      !query.optionalWordIndexes.includes(wordIndex) &&
+      !facets.some(facet => facet.wordIndex === wordIndex),
+  );
 }
 
 export function createListingSearch(
@@ -38,6 +49,14 @@ export function createListingSearch(
     appendValue(indexesByField.area, summary.area, index);
   });
 
+  function addPhoneMatches(scores: WordScores, phone: string): void {
+    summaries.forEach((summary, index) => {
+      if (summary.phone === phone) {
+        scores.set(index, SCORES.exact);
+      }
+    });
+  }
+
   function scoreWords(query: Query, facets: FacetMatch[]): WordScores[] {
     const wordScores = textIndex.scoreWords(query);
     facets.forEach(({ field, ids, wordIndex, score }) =>
@@ -49,6 +68,11 @@ export function createListingSearch(
         })),
       ),
     );
+    query.words.forEach((word, wordIndex) => {
+      if (isMobilePhone(word)) {
+        addPhoneMatches(wordScores[wordIndex]!, word);
+      }
+    });
     return wordScores;
   }
 
@@ -60,13 +84,11 @@ export function createListingSearch(
   ): ListingResults {
     const facets = facetIndex.findFacets(query);
     const wordScores = scoreWords(query, facets);
-    const completeMatches = findCompleteMatches(wordScores);
+    const completeMatches = findCompleteMatches(wordScores, query);
     // Half of a category's name is no near miss: গাড়ি ভাড়া must not offer বাড়ি ভাড়া.
-    const facetWordCount = new Set(facets.map(facet => facet.wordIndex)).size;
-    const isPartial =
-      completeMatches.size === 0 && facetWordCount < query.words.length;
+    const isPartial = completeMatches.size === 0 && hasFreeText(query, facets);
     const relevances = isPartial
-      ? findPartialMatches(wordScores, summaries.length)
+      ? findPartialMatches(wordScores, query, summaries.length)
       : completeMatches;
     const matches = groupByRelevance(relevances, records, query).flatMap(
       indexes =>

@@ -45,7 +45,10 @@ export function createNameIndex<Item>(
   return {
     /** Returns the items with a name that has every query word, best first. Ties keep their order. */
     findItems(query: Query, minRelevance = 0): Item[] {
-      const relevances = findCompleteMatches(textIndex.scoreWords(query));
+      const relevances = findCompleteMatches(
+        textIndex.scoreWords(query),
+        query,
+      );
       deleteBelow(relevances, minRelevance);
       const matchingItems = groupByRelevance(relevances, records, query)
         .flatMap(indexes => indexes.sort((a, b) => a - b))

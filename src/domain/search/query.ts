@@ -1,3 +1,4 @@
+import { isMobilePhone, normalizePhone } from '../text/phone';
 import { transliterateAcronym } from './acronyms';
 import { findSynonymKeys } from './glossary';
 import { getStems } from './inflections';
@@ -8,7 +9,7 @@ import {
 } from './phoneticKey';
 import { SCORES } from './scores';
 import { joinWords } from './searchKeys';
-import { removeStopWords } from './stopWords';
+import { findOptionalWordIndexes, removeStopWords } from './stopWords';
 import { tokenizeText } from './tokenize';
 import { createWordMatcher, type WordMatcher } from './wordMatcher';
 
@@ -26,9 +27,12 @@ export interface QueryTerm {
 }
 
 export interface Query {
+  text: string;
   /** Comparable with `SearchKeys.spelling`. */
   spelling: string;
   words: string[];
+  /** The `words` that raise a match's rank but are not required. */
+  optionalWordIndexes: number[];
   terms: QueryTerm[];
 }
 
@@ -67,7 +71,8 @@ function getVariantKeys(word: string, key: string): string[] {
 
 /** Expands `text` into every reading that an index looks up. */
 export function parseQuery(text: string): Query {
-  const allWords = tokenizeText(text);
+  const phone = normalizePhone(text);
+  const allWords = isMobilePhone(phone) ? [phone] : tokenizeText(text);
   const words = removeStopWords(allWords, 'query');
   const keys = words.map(toPhoneticKey);
   const wordTerms = keys.flatMap((key, index) =>
@@ -82,8 +87,10 @@ export function parseQuery(text: string): Query {
     return createTerms(pairKey, findSynonymKeys(pairKey), [index, index + 1]);
   });
   return {
+    text,
     spelling: joinWords(allWords),
     words,
+    optionalWordIndexes: findOptionalWordIndexes(words),
     terms: [...wordTerms, ...pairTerms],
   };
 }

@@ -34,10 +34,29 @@ export function deleteBelow(
   });
 }
 
-/** Returns the mean score of each record that matches every query word. */
-export function findCompleteMatches(wordScores: WordScores[]): Relevances {
+function getRequiredScores(wordScores: WordScores[], query: Query) {
+  return wordScores.filter(
+    (_scores, wordIndex) => !query.optionalWordIndexes.includes(wordIndex),
+  );
+}
+
+function addOptionalWordBonus(relevances: Relevances, scores: WordScores) {
+  scores.forEach((score, recordIndex) => {
+    const relevance = relevances.get(recordIndex);
+    if (relevance && score > SCORES.loose) {
+      relevances.set(recordIndex, relevance + SCORES.optionalWordBonus);
+    }
+  });
+}
+
+/** Returns the relevance of each record that matches every required word: its mean score, plus bonuses. */
+export function findCompleteMatches(
+  wordScores: WordScores[],
+  query: Query,
+): Relevances {
   const relevances: Relevances = new Map();
-  const [rarestScores, ...otherScores] = [...wordScores].sort(
+  const requiredScores = getRequiredScores(wordScores, query);
+  const [rarestScores, ...otherScores] = requiredScores.sort(
     (a, b) => a.size - b.size,
   );
   rarestScores?.forEach((rarestScore, recordIndex) => {
@@ -49,22 +68,27 @@ export function findCompleteMatches(wordScores: WordScores[]): Relevances {
       }
       total += score;
     }
-    relevances.set(recordIndex, total / wordScores.length);
+    relevances.set(recordIndex, total / requiredScores.length);
   });
+  query.optionalWordIndexes.forEach(wordIndex =>
+    addOptionalWordBonus(relevances, wordScores[wordIndex]!),
+  );
   return relevances;
 }
 
 /** Returns the records that match enough of the query. A rare word counts for more. */
 export function findPartialMatches(
   wordScores: WordScores[],
+  query: Query,
   recordCount: number,
 ): Relevances {
-  const weights = wordScores.map(scores =>
+  const requiredScores = getRequiredScores(wordScores, query);
+  const weights = requiredScores.map(scores =>
     Math.log(1 + recordCount / (scores.size + 0.5)),
   );
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   const relevances: Relevances = new Map();
-  wordScores.forEach((scores, wordIndex) => {
+  requiredScores.forEach((scores, wordIndex) => {
     const share = weights[wordIndex]! / totalWeight;
     scores.forEach((score, index) =>
       relevances.set(index, (relevances.get(index) ?? 0) + score * share),

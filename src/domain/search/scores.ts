@@ -16,4 +16,6 @@ export const SCORES = {
   loose: 60,
   /** For a title that has no word beyond the query's. */
   wholeTitleBonus: 4,
+  /** For each optional query word that a title or category has. */
+  optionalWordBonus: 10,
 };

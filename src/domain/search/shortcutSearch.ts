@@ -8,7 +8,11 @@ import { getArea, type AreaId } from '../geo/areas';
 import type { Place } from '../places/place';
 import type { NamedRecord } from '../text/language';
 import { getCategoryNames, getRecordNames } from './facets';
-import { FEATURE_IDS, FEATURE_KEYWORDS } from './featureKeywords';
+import {
+  FEATURE_IDS,
+  FEATURE_KEYWORDS,
+  type FeatureId,
+} from './featureKeywords';
 import { createNameIndex, type NameIndex } from './nameIndex';
 import type { Query } from './query';
 import { SCORES } from './scores';
@@ -18,10 +22,13 @@ const MAX_SHORTCUT_COUNT = 3;
 const MAX_CATEGORY_COUNT = 2;
 const MIN_RELEVANCE = SCORES.phonetic - SCORES.prefixPenalty;
 
+/** Tokenising drops the sign that makes `O+` a blood group. */
+const BLOOD_GROUP_PATTERN = /^(a|b|ab|o) ?[+-](ve)?$/i;
+
 const CONTACT_KEYWORDS: Record<ContactType, string> = {
   police: 'police পুলিশ',
-  fire: 'fire আগুন দমকল',
-  ambulance: 'ambulance',
+  fire: 'fire service ফায়ার সার্ভিস আগুন দমকল',
+  ambulance: 'ambulance অ্যাম্বুলেন্স',
   hospital: 'hospital',
   admin: '',
   other: '',
@@ -72,8 +79,13 @@ export function createShortcutSearch(sources: ShortcutSources) {
   const helplines = createNameIndex(district.helplines, getContactNames);
   const places = createNameIndex(sources.places, place => [getFullName(place)]);
 
+  const findFeatureIds = (query: Query): FeatureId[] =>
+    BLOOD_GROUP_PATTERN.test(query.text)
+      ? ['blood']
+      : findByKeyword(features, query);
+
   return (query: Query) => ({
-    featureIds: findByKeyword(features, query),
+    featureIds: findFeatureIds(query),
     categories: findByKeyword(categories, query)
       .filter(hasDistinctName)
       .slice(0, MAX_CATEGORY_COUNT),

@@ -17,6 +17,19 @@ const PROSE_FILLER = `
   করা করি করে করেন করুন করতে দেওয়া দিই দেন নেওয়া নিই পাওয়া পাবেন
 `;
 
+const NUMBER_WORDS = tokenizeText('number nambar nombor নম্বর নাম্বার');
+const PHONE_WORDS = tokenizeText('phone mobile ফোন মোবাইল');
+
+/** Words that usually phrase a request ("best doctor", "থানার নম্বর") but may also be part of a name. */
+const OPTIONAL_WORDS = new Set([
+  ...NUMBER_WORDS,
+  ...tokenizeText(`
+    a an need i want best good list contact
+    amar ekjon ekta chai valo bhalo sera talika
+    আমার একজন একটা একটি ভালো ভাল সেরা তালিকা লিস্ট যোগাযোগ
+  `),
+]);
+
 const STOP_WORDS = {
   title: new Set(tokenizeText(CONNECTORS)),
   query: new Set(tokenizeText(CONNECTORS + REQUEST_FILLER)),
@@ -32,4 +45,20 @@ export function removeStopWords(
 ): string[] {
   const contentWords = words.filter(word => !STOP_WORDS[textKind].has(word));
   return contentWords.length > 0 ? contentWords : words;
+}
+
+/** "Mobile" is optional in "mobile number", and required in "mobile repair". */
+function isOptionalWord(word: string, nextWord = ''): boolean {
+  return (
+    OPTIONAL_WORDS.has(word) ||
+    (PHONE_WORDS.includes(word) && NUMBER_WORDS.includes(nextWord))
+  );
+}
+
+/** Returns the indexes of the query `words` that a match may lack. At least one word stays required. */
+export function findOptionalWordIndexes(words: string[]): number[] {
+  const indexes = words.flatMap((word, index) =>
+    isOptionalWord(word, words[index + 1]) ? [index] : [],
+  );
+  return indexes.length < words.length ? indexes : [];
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { toAsciiDigits } from './digits';
 
 /** Spaces, punctuation, and the direction marks that a copied contact carries. */
-const SEPARATORS = /[\s().'\u2010-\u2015\u200b-\u200f\u202a-\u202e-]/g;
+const SEPARATORS =
+  /[\s().'\u2010-\u2015\u200b-\u200f\u202a-\u202e\u2066-\u2069-]/g;
 const COUNTRY_CODE = /^(\+|00)?8800?(?=[1-9]\d{6,})/;
 
 const MOBILE_PATTERN = /^01\d{9}$/;

@@ -89,6 +89,12 @@ describe('matching', () => {
 
     expect(findTitles('oxygen', [listing])).toEqual(['জীবন সেবা']);
   });
+
+  it.each(['01000000042', '+৮৮০ ১০০০-০০০০৪২'])('matches the phone %s', text => {
+    expect(
+      findTitles(text, [{ title: 'Shapla', phone: '01000000042' }, 'Arogya']),
+    ).toEqual(['Shapla']);
+  });
 });
 
 it('finds a listing after the indexing steps have run', () => {
@@ -126,6 +132,10 @@ describe('categories and areas', () => {
     ['hotel', 'Musafir'],
     ['khabar hotel', 'Baluchar'],
     ['hospital', 'Tin Nodi'],
+    ['repair', 'Rubel Mia'],
+    ['best doctor', 'Nusrat Jahan'],
+    ['আমার একজন ভালো ডাক্তার লাগবে', 'Nusrat Jahan'],
+    ['ডাক্তারের মোবাইল নাম্বার', 'Nusrat Jahan'],
   ])('returns for "%s" only %s', (text, expectedTitle) => {
     expect(findTitles(text, listings)).toEqual([expectedTitle]);
   });
@@ -174,6 +184,15 @@ describe('ranking', () => {
     ).toEqual(['জনসেবা মেডিকেল হল', 'Life Pharmacy']);
   });
 
+  it('ranks a title with an optional word above nearer matches without it', () => {
+    expect(
+      findTitles('amar pharmacy', [
+        { title: 'শাপলা ফার্মেসি', categoryId: 'pharmacy' },
+        { title: 'নিউ আমার ফার্মেসি', categoryId: 'pharmacy', area: 'kachua' },
+      ]),
+    ).toEqual(['নিউ আমার ফার্মেসি', 'শাপলা ফার্মেসি']);
+  });
+
   it('ranks equal matches by distance', () => {
     expect(
       findTitles('karim', [
@@ -199,6 +218,12 @@ describe('partial matches', () => {
     expect(
       findTitles('karim motors', ['Karim Traders', 'Karim Motors']),
     ).toEqual(['Karim Motors']);
+  });
+
+  it('requires "mobile" when no word for "number" follows it', () => {
+    expect(
+      findTitles('karim mobile', ['Karim Traders', 'Karim Mobile']),
+    ).toEqual(['Karim Mobile']);
   });
 
   it('counts the matches that the filter excludes', () => {

@@ -9,10 +9,12 @@ const searchShortcuts = createShortcutSearch({
   contacts: [
     { id: 'sadar', name: 'মডেল থানা', area: 'chandpur-sadar' },
     { id: 'kachua', name: 'সাচার ফাঁড়ি', area: 'kachua' },
+    { id: 'fire', type: 'fire', name: 'নদী ফায়ার স্টেশন' },
+    { id: 'dc', type: 'admin', name: 'জেলা প্রশাসকের কার্যালয়' },
   ].map(contact =>
     emergencyContactSchema.parse({
-      ...contact,
       type: 'police',
+      ...contact,
       phone: '01012345678',
     }),
   ),
@@ -31,6 +33,8 @@ it.each([
   ['rokto', 'blood'],
   ['রক্তের', 'blood'],
   ['O+ rokto lagbe', 'blood'],
+  ['O+', 'blood'],
+  ['ও পজিটিভ', 'blood'],
   ['launch', 'launch'],
   ['lonch', 'launch'],
   ['dhaka launch', 'launch'],
@@ -38,6 +42,9 @@ it.each([
   ['bus', 'bus'],
   ['patri', 'matrimony'],
   ['৯৯৯', 'emergency'],
+  ['পুলিশের ফোন নম্বর', 'emergency'],
+  ['ফায়ার সার্ভিস', 'emergency'],
+  ['অ্যাম্বুলেন্স', 'emergency'],
 ])('offers for "%s" the feature %s', (text, expectedId) => {
   expect(findShortcuts(text).featureIds).toEqual([expectedId]);
 });
@@ -62,10 +69,13 @@ it('offers one of two categories with the same name', () => {
   expect(findShortcuts('হাসপাতাল').categories).toHaveLength(1);
 });
 
-it('finds a contact by its type and area', () => {
-  expect(findShortcuts('kachua police').contacts).toMatchObject([
-    { id: 'kachua' },
-  ]);
+it.each([
+  ['kachua police', 'kachua'],
+  ['মডেল থানার মোবাইল নাম্বার', 'sadar'],
+  ['fire service', 'fire'],
+  ['dc office', 'dc'],
+])('finds for "%s" only the contact %s', (text, expectedId) => {
+  expect(findShortcuts(text).contacts).toMatchObject([{ id: expectedId }]);
 });
 
 it('finds a bundled helpline by its number', () => {

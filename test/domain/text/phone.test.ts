@@ -14,6 +14,7 @@ describe('mobilePhoneSchema', () => {
     '+880 01000000001',
     '008801000000001',
     '\u202a+880 1000-000001\u202c',
+    '\u2066+880 1000-000001\u2069',
   ])('normalises %s', input => {
     expect(mobilePhoneSchema.parse(input)).toBe('01000000001');
   });
