@@ -1,6 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { findNearestArea, type AreaId } from '../domain/geo/areas';
+import {
+  findNearestArea,
+  isInsideDistrict,
+  type AreaId,
+} from '../domain/geo/areas';
 import type { Coordinates } from '../domain/geo/coordinates';
 import {
   getAreaOrdering,
@@ -21,11 +25,13 @@ export function usePosition() {
   return useStore(useRuntime().location, state => state.position);
 }
 
-/** Returns the area of the device's position, else the one that the user picked. */
+/** Returns the area of a device that is in the district, else the one that the user picked. */
 export function useCurrentAreaId(): AreaId | null {
   const position = usePosition();
   const [pickedAreaId] = usePreference('areaId');
-  return position ? findNearestArea(position).id : pickedAreaId;
+  return position && isInsideDistrict(position)
+    ? findNearestArea(position).id
+    : pickedAreaId;
 }
 
 /**

@@ -19,6 +19,11 @@ export function getArea(areaId: AreaId): Area {
   return areasById[areaId];
 }
 
+export function isInsideDistrict({ lat, lng }: Coordinates): boolean {
+  const { minLat, maxLat, minLng, maxLng } = district.bounds;
+  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
+}
+
 /** Returns the area whose centre is nearest to `origin`. */
 export function findNearestArea(origin: Coordinates): Area {
   return AREAS.reduce((nearest, area) =>

@@ -1,14 +1,9 @@
-import { district } from '../../config/district';
-import { hasCoordinates, type Coordinates } from '../geo/coordinates';
+import { isInsideDistrict } from '../geo/areas';
+import { hasCoordinates } from '../geo/coordinates';
 import { listingContentSchema, type ListingContent } from '../listings/listing';
 
 function createIssue(path: string, messageKey: string) {
   return { path: path.split('.'), params: { messageKey } };
-}
-
-function isInsideDistrict({ lat, lng }: Coordinates): boolean {
-  const { minLat, maxLat, minLng, maxLng } = district.bounds;
-  return lat >= minLat && lat <= maxLat && lng >= minLng && lng <= maxLng;
 }
 
 function hasOrderedPayRange({ kind, attrs }: ListingContent): boolean {

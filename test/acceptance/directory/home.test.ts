@@ -65,6 +65,16 @@ it('asks for location permission on the first list, not on Home', async () => {
   expect(app.device.locationPermission).toBe('granted');
 });
 
+it('names no area for a phone outside the district', async () => {
+  const positionInDhaka = { lat: 23.81, lng: 90.41 };
+  const app = await renderApp({ device: { position: positionInDhaka } });
+
+  await app.press(/^Mohona/);
+  await app.findByRole('radio', { name: 'Use my location', checked: true });
+
+  expect(app.getByText('Chandpur')).toBeOnTheScreen();
+});
+
 it('reports a rendering error and offers to try again', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const renderError = new Error('expected rendering error');
