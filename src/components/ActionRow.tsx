@@ -2,9 +2,13 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+import { useIsStacked } from './useIsNarrow';
+
+/** The share of the row that the gaps leave. */
+const CONTENT_PERCENTAGE = 88;
 
 export interface IconAction extends Action {
   icon: IconName;
@@ -12,8 +16,9 @@ export interface IconAction extends Action {
 
 /** The row of equal actions on a detail screen. */
 export function ActionRow({ actions }: { actions: IconAction[] }) {
-  // Equal shares, unless large text makes a label wider and wraps the row.
-  const minWidth = `${88 / actions.length}%` as const;
+  const columnCount = useIsStacked() ? 2 : actions.length;
+  // Equal shares, unless a label is wider and wraps the row.
+  const minWidth = `${CONTENT_PERCENTAGE / columnCount}%` as const;
   return (
     <Row wrap align="stretch">
       {actions.map(({ icon, label, onPress }) => (
@@ -23,7 +28,7 @@ export function ActionRow({ actions }: { actions: IconAction[] }) {
           onPress={onPress}
           style={[styles.action, { minWidth }]}
         >
-          <Icon name={icon} size={22} color={colors.link} />
+          <InlineIcon name={icon} size={22} color={colors.link} />
           <AppText variant="label" align="center">
             {label}
           </AppText>

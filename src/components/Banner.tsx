@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../config/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 
 /** The dark strip below a header that reports the connection's state. */
 export function Banner({ icon, message }: { icon: IconName; message: string }) {
   return (
     <Row aria-live="polite" style={styles.banner}>
-      <Icon name={icon} size={18} color={colors.textInverse} />
+      <InlineIcon name={icon} size={18} color={colors.textInverse} />
       <AppText variant="small" color="textInverse" style={styles.message}>
         {message}
       </AppText>

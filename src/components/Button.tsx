@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, type ColorName } from '../config/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -59,7 +59,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={colors[labelColor]} />
+        icon && <InlineIcon name={icon} size={20} color={colors[labelColor]} />
       )}
       <AppText
         variant={isCompact ? 'label' : 'subheading'}

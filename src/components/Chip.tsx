@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const ROLES = {
@@ -48,12 +48,12 @@ export function Chip({
           isSelected && (type === 'choice' ? styles.filled : styles.tinted),
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={colors[color]} />}
+        {icon && <InlineIcon name={icon} size={16} color={colors[color]} />}
         <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>
         {type === 'menu' && (
-          <Icon name="chevron-down" size={16} color={colors[color]} />
+          <InlineIcon name="chevron-down" size={16} color={colors[color]} />
         )}
       </View>
     </Touchable>

@@ -1,22 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../config/theme';
 import type { IconAction } from './ActionRow';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Touchable } from './Touchable';
-import type { ReactNode } from 'react';
+
+interface FloatingButtonProps extends IconAction {
+  /** Reports the frame of the button and `children` together. */
+  onLayout?: ViewProps['onLayout'];
+  children?: ReactNode;
+}
 
 /** A dark pill over the bottom of a list or map, above `children` if there are any. */
 export function FloatingButton({
   icon,
   label,
   onPress,
+  onLayout,
   children,
-}: IconAction & { children?: ReactNode }) {
+}: FloatingButtonProps) {
   return (
-    <View style={styles.overlay}>
+    <View onLayout={onLayout} style={styles.overlay}>
       <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-        <Icon name={icon} size={18} color={colors.textInverse} />
+        <InlineIcon name={icon} size={18} color={colors.textInverse} />
         <AppText variant="label" color="textInverse">
           {label}
         </AppText>

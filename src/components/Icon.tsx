@@ -6,9 +6,12 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { useWindowDimensions } from 'react-native';
 import { colors } from '../config/theme';
 
 const MATERIAL_PREFIX = 'mdi:';
+/** A larger icon would take too much of the line from its text. */
+const MAX_INLINE_SCALE = 1.6;
 
 /** An Ionicons name, or a Material Design Icons name after `mdi:`. */
 export type IconName =
@@ -41,6 +44,17 @@ export function Icon({ name, size = 24, color = colors.text }: IconProps) {
       name={name as IoniconsIconName}
       size={size}
       color={color}
+    />
+  );
+}
+
+/** An icon beside text, which grows with the system text size. */
+export function InlineIcon({ size, ...props }: IconProps & { size: number }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Icon
+      {...props}
+      size={Math.round(size * Math.min(fontScale, MAX_INLINE_SCALE))}
     />
   );
 }

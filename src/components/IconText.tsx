@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, typography, type ColorName } from '../config/theme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { DetailText } from './DetailText';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 
 interface IconTextProps {
@@ -19,14 +19,14 @@ export function IconText({
 }: IconTextProps) {
   return (
     <Row gap="xs" style={styles.shrink}>
-      <Icon
+      <InlineIcon
         name={icon}
         size={typography[variant].fontSize + 1}
         color={colors[color]}
       />
-      <AppText variant={variant} color={color} style={styles.shrink}>
+      <DetailText variant={variant} color={color} style={styles.shrink}>
         {text}
-      </AppText>
+      </DetailText>
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { colors, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { CountBadge } from './Badge';
 import { Card } from './Card';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { IconTile, type IconAppearance } from './IconTile';
 import { Column, Row } from './Layout';
 import { SectionHeader } from './SectionHeader';
@@ -54,7 +54,7 @@ export function MenuRow({
         )}
       </Row>
       <CountBadge count={badgeCount} />
-      <Icon name="chevron-forward" size={18} color={colors.textCaption} />
+      <InlineIcon name="chevron-forward" size={18} color={colors.textCaption} />
     </Touchable>
   );
 }

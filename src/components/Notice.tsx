@@ -3,7 +3,7 @@ import { colors, radii, sizes, spacing } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 
 /** At the default text size. With less room, the action moves below the message. */
@@ -31,7 +31,7 @@ export function Notice({
       style={[styles.notice, isError && styles.error]}
     >
       <Row style={[styles.content, { flexBasis }]}>
-        <Icon
+        <InlineIcon
           name={icon}
           size={20}
           color={isError ? colors.dangerText : colors.link}

@@ -4,7 +4,7 @@ import { colors, radii, sizes, spacing } from '../config/theme';
 import { matchNames } from '../domain/search/matchNames';
 import { useFormatter } from '../i18n/useFormatter';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { InlineIcon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { SearchInput } from './SearchInput';
 import { Sheet } from './Sheet';
@@ -68,7 +68,7 @@ export function OptionSheet<Value>({
               style={[styles.option, isSelected && styles.selected]}
             >
               {option.icon && (
-                <Icon name={option.icon} size={22} color={colors.link} />
+                <InlineIcon name={option.icon} size={22} color={colors.link} />
               )}
               <Column fill>
                 <AppText variant={isSelected ? 'subheading' : 'body'}>
@@ -76,7 +76,11 @@ export function OptionSheet<Value>({
                 </AppText>
               </Column>
               {isSelected && (
-                <Icon name="checkmark-circle" size={22} color={colors.link} />
+                <InlineIcon
+                  name="checkmark-circle"
+                  size={22}
+                  color={colors.link}
+                />
               )}
             </Touchable>
           );

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
 import { fieldStyles } from './form/Field';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 
@@ -29,7 +29,7 @@ export function SearchInput({
   return (
     <Row style={[styles.pill, isFocused && styles.focused]}>
       {value === '' && (
-        <Icon name="search-outline" size={20} color={colors.link} />
+        <InlineIcon name="search-outline" size={20} color={colors.link} />
       )}
       <TextInput
         role="searchbox"

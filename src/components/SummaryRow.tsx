@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { DetailText } from './DetailText';
+import { InlineIcon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
-
-/** In points at the default text size. With less room, the text moves below the picture. */
-const MIN_INLINE_WIDTH = 220;
+import { useIsStacked } from './useIsNarrow';
 
 interface SummaryRowProps {
   leading?: ReactNode;
@@ -23,7 +22,7 @@ interface SummaryRowProps {
   onPress?(): void;
 }
 
-/** The picture, title and detail lines at the top of a card. */
+/** The picture, title and detail lines at the top of a card. Large text moves below the picture. */
 export function SummaryRow({
   leading,
   title,
@@ -34,8 +33,7 @@ export function SummaryRow({
   hasChevron,
   onPress,
 }: SummaryRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsStacked();
   const contentStyle = [styles.content, isStacked && styles.stacked];
   const content = (
     <>
@@ -43,20 +41,24 @@ export function SummaryRow({
       <Column fill style={isStacked && styles.stackedText}>
         <AppText variant="subheading">{title}</AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textCaption">
+          <DetailText variant="caption" color="textCaption">
             {subtitle}
-          </AppText>
+          </DetailText>
         )}
         {children}
       </Column>
       {accessory}
       {hasChevron && !isStacked && (
-        <Icon name="chevron-forward" size={18} color={colors.textCaption} />
+        <InlineIcon
+          name="chevron-forward"
+          size={18}
+          color={colors.textCaption}
+        />
       )}
     </>
   );
   return (
-    <Row>
+    <Row wrap={isStacked}>
       {onPress ? (
         <Touchable onPress={onPress} hitSlop={spacing.sm} style={contentStyle}>
           {content}
@@ -64,7 +66,11 @@ export function SummaryRow({
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
-      {trailing}
+      {isStacked && leading ? (
+        <View style={styles.corner}>{trailing}</View>
+      ) : (
+        trailing
+      )}
     </Row>
   );
 }
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  stacked: { flexWrap: 'wrap' },
+  stacked: { flexWrap: 'wrap', rowGap: spacing.sm, minWidth: '75%' },
   stackedText: { minWidth: '100%' },
+  corner: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../config/theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Column, Row } from './Layout';
 import { useBottomInset } from './useBottomInset';
 
@@ -18,7 +18,7 @@ export function Toast({
   const bottom = useBottomInset() + BOTTOM_OFFSET;
   return (
     <Row style={[styles.toast, isError && styles.error, { bottom }]}>
-      <Icon
+      <InlineIcon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         size={20}
         color={isError ? colors.textInverse : colors.primary}

@@ -11,11 +11,13 @@ import { createI18n } from './createI18n';
 import { createNumberFormats } from './numberFormats';
 import { createTimeFormats } from './timeFormats';
 
+export const DETAIL_SEPARATOR = ' · ';
+
 /** Joins the non-empty `parts` of a detail line. */
 export function joinDetails(
   ...parts: (string | null | undefined | false)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** Returns `t` and every function that turns a stored value into text in `language`. */

@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 import { colors } from '../../config/theme';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { InlineIcon, type IconName } from '../Icon';
 import { Column } from '../Layout';
 import { Touchable } from '../Touchable';
 import { fieldStyles } from './Field';
@@ -39,11 +39,11 @@ export function PickerButton({
       onPress={openPicker}
       style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}
     >
-      {icon && <Icon name={icon} size={20} color={colors.textCaption} />}
+      {icon && <InlineIcon name={icon} size={20} color={colors.textCaption} />}
       <Column fill>
         <AppText color={valueText ? 'text' : 'textCaption'}>{text}</AppText>
       </Column>
-      <Icon name="chevron-down" size={18} />
+      <InlineIcon name="chevron-down" size={18} />
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, spacing } from '../../config/theme';
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { InlineIcon, type IconName } from '../Icon';
 import { Field, fieldStyles, type ControlledFieldProps } from './Field';
 
 interface TextFieldProps<Values extends FieldValues, Output>
@@ -45,7 +45,7 @@ export function TextField<Values extends FieldValues, Output>({
         ]}
       >
         {icon && (
-          <Icon
+          <InlineIcon
             name={icon}
             size={20}
             color={error ? colors.danger : colors.textCaption}
@@ -68,7 +68,7 @@ export function TextField<Values extends FieldValues, Output>({
         />
         {trailing ??
           (!!error && (
-            <Icon name="alert-circle" size={20} color={colors.danger} />
+            <InlineIcon name="alert-circle" size={20} color={colors.danger} />
           ))}
       </View>
     </Field>

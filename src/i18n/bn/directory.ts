@@ -10,6 +10,7 @@ export const tabs: typeof english.tabs = {
 
 export const home: typeof english.home = {
   searchPlaceholder: 'ডাক্তার, লঞ্চ, মিস্ত্রি খুঁজুন',
+  shortSearchPlaceholder: 'সেবা খুঁজুন',
   otherLanguageShort: 'EN',
   switchLanguage: 'Switch to English',
   allServices: 'সব সেবা',
@@ -80,7 +81,8 @@ export const emergency: typeof english.emergency = {
   moreContacts: 'আরও নম্বর',
   forHire: 'ভাড়ায় অ্যাম্বুলেন্স',
   helplines: 'জাতীয় হেল্পলাইন',
-  noContacts: 'এই ধরনের কোনো নম্বর এখনো যোগ হয়নি। বিপদে ওপরের নম্বরে কল করুন।',
+  noContacts: 'এই ধরনের কোনো নম্বর এখনো নেই',
+  noContactsHint: 'বিপদে {{number}}-এ কল করুন।',
   contactsFailed:
     'স্থানীয় নম্বরগুলো এখনো নামানো হয়নি। জাতীয় হেল্পলাইনে ইন্টারনেট ছাড়াই কল করা যায়।',
   shareLocation: 'আমার লোকেশন পাঠান',

@@ -8,6 +8,7 @@ export const tabs = {
 
 export const home = {
   searchPlaceholder: 'Find a doctor, launch or plumber',
+  shortSearchPlaceholder: 'Find a service',
   otherLanguageShort: 'বাং',
   switchLanguage: 'বাংলায় দেখুন',
   allServices: 'All services',
@@ -81,8 +82,8 @@ export const emergency = {
   moreContacts: 'More contacts',
   forHire: 'Ambulances for hire',
   helplines: 'National helplines',
-  noContacts:
-    'No number of this kind has been added yet. In an emergency, call the number above.',
+  noContacts: 'No number of this kind yet',
+  noContactsHint: 'In an emergency, call {{number}}.',
   contactsFailed:
     'Local numbers have not been downloaded yet. The national helplines work without internet.',
   shareLocation: 'Share my location',

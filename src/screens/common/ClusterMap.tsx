@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { FloatingButton } from '../../components/FloatingButton';
 import type { IconAppearance } from '../../components/IconTile';
 import { Column } from '../../components/Layout';
 import { ClusterPin, IconPin, PIN_SIZE } from '../../components/MapPins';
-import { Badge } from '../../components/Badge';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../config/theme';
 import {
@@ -49,6 +49,7 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
   const [visibleRegion, setVisibleRegion] = useState(targetRegion);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [listedItems, setListedItems] = useState<Item[]>([]);
+  const [mapHeight, setMapHeight] = useState(0);
   const clusters = useMemo(
     () => clusterPoints(points, visibleRegion),
     [points, visibleRegion],
@@ -57,11 +58,15 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
   const unpinnedCount = items.length - points.length;
   const closeList = () => setListedItems([]);
 
-  function selectItem({ id, lat }: Item & Coordinates) {
-    setSelectedId(id);
-    // The item's card would cover a pin in the lower half of the map.
-    if (lat < visibleRegion.lat) {
-      setTargetRegion({ ...visibleRegion, lat });
+  /** Centres the selected pin above the card and its button when they cover it. */
+  function revealSelectedPin({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const { lat, latDelta } = visibleRegion;
+    const getLatitudeAt = (y: number) => lat + latDelta * (0.5 - y / mapHeight);
+    if (selectedItem && selectedItem.lat < getLatitudeAt(layout.y - PIN_SIZE)) {
+      setTargetRegion({
+        ...visibleRegion,
+        lat: lat + selectedItem.lat - getLatitudeAt(layout.y / 2),
+      });
     }
   }
 
@@ -90,7 +95,7 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
         size: PIN_SIZE,
         accessibilityLabel: getLabel(item),
         view: <IconPin {...getAppearance(item)} isSelected={isSelected} />,
-        onPress: () => selectItem(item),
+        onPress: () => setSelectedId(item.id),
       };
     }
     return {
@@ -105,7 +110,10 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
   }
 
   return (
-    <Column fill>
+    <Column
+      fill
+      onLayout={event => setMapHeight(event.nativeEvent.layout.height)}
+    >
       {MapView && (
         <MapView
           isInteractive
@@ -116,7 +124,7 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {unpinnedCount > 0 && (
+      {unpinnedCount > 0 && !selectedItem && (
         <View style={styles.note}>
           <Badge
             tone="amber"
@@ -128,6 +136,7 @@ export function ClusterMap<Item extends OptionalCoordinates & { id: string }>({
         icon="list"
         label={t('common.map.showList')}
         onPress={onShowList}
+        onLayout={revealSelectedPin}
       >
         {selectedItem && renderCard(selectedItem, closeList)}
       </FloatingButton>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Badge } from '../../components/Badge';
@@ -7,21 +7,26 @@ import { Icon } from '../../components/Icon';
 import type { IconAppearance } from '../../components/IconTile';
 import { Pager } from '../../components/Pager';
 import { Touchable } from '../../components/Touchable';
-import { spacing, tones } from '../../config/theme';
+import { sizes, spacing, tones } from '../../config/theme';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Photo } from './Photo';
 
 const ICON_HEIGHT = 168;
-const PHOTO_HEIGHT = 250;
+const PHOTO_ASPECT_RATIO = 3 / 2;
 
 export interface DetailHeaderProps extends IconAppearance {
   photoIds: string[];
 }
 
-/** Excludes the status bar. */
-export function getHeaderHeight(photoIds: string[]): number {
-  return photoIds.length > 0 ? PHOTO_HEIGHT : ICON_HEIGHT;
+/** Excludes the status bar. Photos take at most half of the window. */
+export function useHeaderHeight(photoIds: string[]): number {
+  const { width, height } = useWindowDimensions();
+  const photoHeight =
+    Math.min(width, sizes.maxContentWidth) / PHOTO_ASPECT_RATIO;
+  return photoIds.length > 0
+    ? Math.round(Math.min(photoHeight, height / 2))
+    : ICON_HEIGHT;
 }
 
 /** A record's photos over its icon, which shows alone without photos or a connection. */
@@ -31,7 +36,7 @@ export function DetailHeader({ photoIds, icon, tone }: DetailHeaderProps) {
   const topInset = useSafeAreaInsets().top;
   const [photoIndex, setPhotoIndex] = useState(0);
   const { background, foreground } = tones[tone];
-  const height = topInset + getHeaderHeight(photoIds);
+  const height = topInset + useHeaderHeight(photoIds);
   const formatPosition = (index: number) =>
     t('common.photoPosition', { position: index + 1, total: photoIds.length });
 

@@ -7,7 +7,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import {
   DetailHeader,
-  getHeaderHeight,
+  useHeaderHeight,
   type DetailHeaderProps,
 } from './DetailHeader';
 
@@ -35,7 +35,7 @@ export function DetailScreen({
   const [isToolbarOpaque, setIsToolbarOpaque] = useState(false);
   // The scroll offset at which the sheet reaches the toolbar.
   const opaqueOffset =
-    getHeaderHeight(headerProps.photoIds) - radii.tile - TOOLBAR_HEIGHT;
+    useHeaderHeight(headerProps.photoIds) - radii.tile - TOOLBAR_HEIGHT;
   return (
     <Screen background="card" footer={footer}>
       <ScrollContent

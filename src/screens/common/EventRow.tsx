@@ -3,9 +3,10 @@ import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import type { IconAppearance } from '../../components/IconTile';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { SummaryRow } from '../../components/SummaryRow';
-import { colors, radii } from '../../config/theme';
+import { useIsNarrow } from '../../components/useIsNarrow';
+import { colors, radii, spacing } from '../../config/theme';
 import type { Event, EventType } from '../../domain/events/event';
 import { getEventPhase } from '../../domain/events/timing';
 import {
@@ -53,6 +54,7 @@ export function EventRow({
 }) {
   const navigation = useAppNavigation();
   const { formatDigits, formatMonth, formatText, formatTime } = useFormatter();
+  const isNarrow = useIsNarrow();
   const { day, month } = getDateParts(getDhakaDate(event.startsAt));
   return (
     <Card>
@@ -81,21 +83,30 @@ export function EventRow({
           formatTime(getDhakaTime(event.startsAt)),
         )}
         accessory={
-          <Column gap="xs" align="flex-end" style={styles.badges}>
-            <EventBadges event={event} />
-          </Column>
+          !isNarrow && (
+            <Column gap="xs" align="flex-end" style={styles.sideBadges}>
+              <EventBadges event={event} />
+            </Column>
+          )
         }
         onPress={
           onPress ??
           (() => navigation.navigate('EventDetail', { eventId: event.id }))
         }
-      />
+      >
+        {isNarrow && (
+          <Row wrap gap="xs" style={styles.bottomBadges}>
+            <EventBadges event={event} />
+          </Row>
+        )}
+      </SummaryRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { maxWidth: '35%' },
+  sideBadges: { maxWidth: '35%' },
+  bottomBadges: { marginTop: spacing.xs },
   date: {
     minWidth: 60,
     minHeight: 64,

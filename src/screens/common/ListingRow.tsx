@@ -1,7 +1,10 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DetailText } from '../../components/DetailText';
 import { IconText } from '../../components/IconText';
+import { Row } from '../../components/Layout';
 import { SummaryRow } from '../../components/SummaryRow';
 import { useIsNarrow } from '../../components/useIsNarrow';
 import { tones } from '../../config/theme';
@@ -25,7 +28,7 @@ function AvailabilityAndPrice({ summary }: { summary: ListingSummary }) {
     return null;
   }
   return (
-    <AppText variant="captionStrong">
+    <Row wrap style={styles.statusLine}>
       {availability && (
         <AppText
           variant="captionStrong"
@@ -34,9 +37,8 @@ function AvailabilityAndPrice({ summary }: { summary: ListingSummary }) {
           {availability.label}
         </AppText>
       )}
-      {availability && price && ' · '}
-      {price}
-    </AppText>
+      {!!price && <AppText variant="captionStrong">{price}</AppText>}
+    </Row>
   );
 }
 
@@ -88,13 +90,13 @@ export const ListingRow = memo(function ListingRowContent({
       >
         {!isCompact && (
           <>
-            <AppText variant="small" color="textSecondary">
+            <DetailText variant="small" color="textSecondary">
               {joinDetails(
                 speciality || designation || categoryName,
                 offerType && t(`listing.offerTypes.${offerType}`),
                 jobType && t(`listing.jobTypes.${jobType}`),
               )}
-            </AppText>
+            </DetailText>
             <IconText
               icon="location-outline"
               text={locationText}
@@ -107,4 +109,8 @@ export const ListingRow = memo(function ListingRowContent({
       </SummaryRow>
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  statusLine: { rowGap: 0 },
 });

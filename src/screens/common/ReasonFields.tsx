@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/form/TextField';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../config/theme';
@@ -48,7 +48,7 @@ export function ReasonFields({ control, presets }: ReasonFieldsProps) {
               onPress={() => field.onChange(isSelected ? '' : preset)}
               style={[styles.preset, isSelected && styles.selected]}
             >
-              <Icon
+              <InlineIcon
                 name={isSelected ? 'radio-button-on' : 'radio-button-off'}
                 size={20}
                 color={isSelected ? colors.link : colors.textCaption}

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { CardList } from '../../components/CardList';
 import { Chip, ChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
 import { LinkCard } from '../../components/LinkCard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCard } from '../../components/SkeletonList';
+import { district } from '../../config/district';
 import {
   CONTACT_TYPES,
   type ContactType,
@@ -13,7 +15,11 @@ import {
 import { useReferenceData } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { ContactRow, PhoneRow } from '../common/ContactRow';
+import {
+  CONTACT_APPEARANCES,
+  ContactRow,
+  PhoneRow,
+} from '../common/ContactRow';
 import { ListingRow } from '../common/ListingRow';
 import { LocationPrompt } from '../common/LocationPrompt';
 import { LastUpdated, OfflineBanner } from '../common/OfflineBanner';
@@ -22,7 +28,7 @@ import { ShareLocationButton } from './ShareLocationButton';
 import { useEmergencyRows, type EmergencyRow } from './useEmergencyRows';
 
 export function EmergencyScreen() {
-  const { t } = useFormatter();
+  const { t, formatDigits } = useFormatter();
   const { data, error, cachedAt, refetch } =
     useReferenceData('emergencyContacts');
   const [contactType, setContactType] = useState<ContactType | null>(null);
@@ -77,8 +83,14 @@ export function EmergencyScreen() {
               />
             )}
             {!!data?.length && <LocationPrompt />}
-            {data && !hasNumbers && (
-              <Notice message={t('emergency.noContacts')} />
+            {data && contactType && !hasNumbers && (
+              <EmptyState
+                {...CONTACT_APPEARANCES[contactType]}
+                title={t('emergency.noContacts')}
+                message={t('emergency.noContactsHint', {
+                  number: formatDigits(district.emergencyNumber),
+                })}
+              />
             )}
             {!data && !error && <SkeletonCard />}
             {!data && error && (

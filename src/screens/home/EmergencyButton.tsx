@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Icon, InlineIcon } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../config/theme';
@@ -26,7 +26,7 @@ export function EmergencyButton() {
           {t('home.emergencyHint')}
         </AppText>
       </Column>
-      <Icon name="chevron-forward" size={18} color={colors.dangerText} />
+      <InlineIcon name="chevron-forward" size={18} color={colors.dangerText} />
     </Touchable>
   );
 }

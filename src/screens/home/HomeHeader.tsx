@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import { HERO_SVG } from '../../assets/heroSvg';
 import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Icon, InlineIcon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { district } from '../../config/district';
@@ -14,6 +14,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { AreaSheet } from '../common/AreaSheet';
+import { useSearchPlaceholder } from '../common/useSearchPlaceholder';
 import { NotificationBell } from '../notifications/NotificationBell';
 
 const HERO_ASPECT_RATIO = 390 / 220;
@@ -62,7 +63,7 @@ function LanguageButton() {
 }
 
 export function HomeHeader() {
-  const { t } = useFormatter();
+  const searchPlaceholder = useSearchPlaceholder();
   const navigation = useAppNavigation();
   const topInset = useSafeAreaInsets().top;
   return (
@@ -88,10 +89,10 @@ export function HomeHeader() {
         onPress={() => navigation.navigate('Search')}
         style={styles.search}
       >
-        <Icon name="search-outline" size={22} color={colors.link} />
+        <InlineIcon name="search-outline" size={22} color={colors.link} />
         <Column fill>
           <AppText color="textCaption" numberOfLines={1}>
-            {t('home.searchPlaceholder')}
+            {searchPlaceholder}
           </AppText>
         </Column>
       </Touchable>

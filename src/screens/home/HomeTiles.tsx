@@ -1,3 +1,5 @@
+import { Notice } from '../../components/Notice';
+import { SkeletonCard } from '../../components/SkeletonList';
 import { TileGrid, type Tile } from '../../components/TileGrid';
 import { getChildCategories } from '../../domain/categories/categoryTree';
 import { useReferenceData } from '../../hooks/useDirectory';
@@ -5,8 +7,6 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCategoryTile } from '../common/useCategoryTile';
 import { useFeatureTiles, type FeatureKey } from '../common/useFeatureTiles';
-import { Notice } from '../../components/Notice';
-import { SkeletonCard } from '../../components/SkeletonList';
 
 const CATEGORY_TILE_COUNT = 7;
 

@@ -6,20 +6,19 @@ import { spacing } from '../../config/theme';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { PostListingCard } from '../common/PostListingCard';
+import { useBrowseAction } from '../common/useBrowseAction';
 
 export function NoResults({ text }: { text: string }) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
+  const browseAction = useBrowseAction();
   return (
     <>
       <EmptyState
         icon="search"
         title={t('search.noResults', { text })}
         message={t('search.noResultsHint')}
-        action={{
-          label: t('services.browse'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Services' }),
-        }}
+        action={browseAction}
       />
       <Column gap="md" style={styles.links}>
         <LinkCard

@@ -4,9 +4,9 @@ import { Screen } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { useListingIndex } from '../../hooks/useDirectory';
 import { useOrdering } from '../../hooks/useLocation';
-import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { useSearchPlaceholder } from '../common/useSearchPlaceholder';
 import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
@@ -17,7 +17,7 @@ import { NO_FILTER } from './useSearchResults';
 const DEBOUNCE_DELAY_MS = 200;
 
 export function SearchScreen({ route }: ScreenProps<'Search'>) {
-  const { t } = useFormatter();
+  const placeholder = useSearchPlaceholder();
   const { cachedAt } = useListingIndex();
   const listingSearch = useListingSearch();
   const { saveSearch } = useRecentSearches();
@@ -37,7 +37,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
           value={inputText}
           onChange={setInputText}
           onSubmit={() => saveSearch(inputText)}
-          placeholder={t('home.searchPlaceholder')}
+          placeholder={placeholder}
           autoFocus
         />
       }

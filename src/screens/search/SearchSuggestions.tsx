@@ -1,9 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
+import { Chip, ChipGroup } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TileGrid } from '../../components/TileGrid';
@@ -32,7 +31,7 @@ function QueryChips({
   onSelect,
 }: SearchSuggestionsProps & { texts: string[]; icon: IconName }) {
   return (
-    <Row wrap style={styles.chips}>
+    <ChipGroup>
       {texts.map(text => (
         <Chip
           key={text}
@@ -42,7 +41,7 @@ function QueryChips({
           onPress={() => onSelect(text)}
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
 }
 
@@ -90,9 +89,4 @@ export const SearchSuggestions = memo(function SearchSuggestionsContent({
       )}
     </ScrollContent>
   );
-});
-
-const styles = StyleSheet.create({
-  // A chip's touch target already separates the lines.
-  chips: { rowGap: 0 },
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { AppError } from '../../domain/callables/AppError';
 import type { PlatformAdapters } from '../../platform/types';
 import { toAppError } from '../errors';
 import {
@@ -8,7 +9,6 @@ import {
   type CacheEntry,
 } from './cacheEntries';
 import type { Dataset, PublishedVersions } from './datasets';
-import type { AppError } from '../../domain/callables/AppError';
 
 export type CacheAdapters = Pick<
   PlatformAdapters,

@@ -83,6 +83,14 @@ it('lists ambulances for hire under Ambulance', async () => {
   );
 });
 
+it('points to 999 under a filter that has no number', async () => {
+  const app = await renderApp({ link: 'emergency' });
+
+  await app.press('Ambulance', 'radio');
+
+  expect(await app.findByText('In an emergency, call 999.')).toBeOnTheScreen();
+});
+
 it('calls 999 and a national helpline on a first launch without a network', async () => {
   const app = await renderApp({
     link: 'emergency',
