@@ -23,6 +23,8 @@ export interface Scene {
   login?: SampleLogin;
   /** What an earlier run of the app left in the account's stored values. */
   storedValues?: Record<string, unknown>;
+  /** What an earlier run of the app left in storage, such as cache entries. */
+  storageItems?: Record<string, string>;
   device?: Partial<DeviceSettings>;
   /**
    * `offline` disconnects after the screen has loaded and `act` has run.

@@ -94,6 +94,7 @@ async function playScene(
     login: login && { email: getSampleEmail(login), password: SAMPLE_PASSWORD },
     storageItems: {
       ...(!isFirstLaunch && cacheItems),
+      ...scene.storageItems,
       storedValues: JSON.stringify({
         version: 1,
         state: { account: scene.storedValues },
