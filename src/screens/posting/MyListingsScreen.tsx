@@ -10,21 +10,19 @@ import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { PagedCardList } from '../common/PagedCardList';
 import { OwnedListingCard } from './OwnedListingCard';
-import { useListingAction } from './useListingAction';
 
 function OwnedListings({ ownerId }: { ownerId: string }) {
   const { t } = useFormatter();
   const listings = usePagedSubscription(subscribeToListingsByOwner, {
     ownerId,
   });
-  const getButtonProps = useListingAction();
   useMarkNotificationsSeen('listings');
   return (
     <PagedCardList
       state={listings}
       errorTitle={t('posting.loadFailed')}
       renderItem={listing => (
-        <OwnedListingCard listing={listing} getButtonProps={getButtonProps} />
+        <OwnedListingCard key={listing.id} listing={listing} />
       )}
       empty={
         <EmptyState

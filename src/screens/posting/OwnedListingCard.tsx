@@ -22,7 +22,6 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Thumbnail } from '../common/Photo';
 import { ListingStatusBadge } from './ListingStatusBadge';
 import { ModeratorReason } from './ModeratorReason';
-import type { GetActionButtonProps } from './useListingAction';
 import { useOwnerActions } from './useOwnerActions';
 
 function getStatusActionName(listing: StoredListing) {
@@ -69,15 +68,7 @@ function CardButton({
   );
 }
 
-interface OwnedListingCardProps {
-  listing: StoredListing;
-  getButtonProps: GetActionButtonProps;
-}
-
-export function OwnedListingCard({
-  listing,
-  getButtonProps,
-}: OwnedListingCardProps) {
+export function OwnedListingCard({ listing }: { listing: StoredListing }) {
   const { t, formatName, formatNumber, formatArea, formatTimeAgo } =
     useFormatter();
   const navigation = useAppNavigation();
@@ -127,7 +118,7 @@ export function OwnedListingCard({
           <CardButton
             label={t(`posting.mine.${statusActionName}`)}
             listingTitle={title}
-            {...getButtonProps(actions[statusActionName])}
+            {...actions[statusActionName]}
           />
         )}
         {listing.status === 'approved' && isBookableKind(values.kind) && (
@@ -138,7 +129,7 @@ export function OwnedListingCard({
           />
         )}
         <IconButton
-          {...getButtonProps(actions.delete)}
+          {...actions.delete}
           icon="trash-outline"
           label={`${t('common.delete')}: ${title}`}
           appearance="red"

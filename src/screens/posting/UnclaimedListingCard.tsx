@@ -12,27 +12,21 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { invokeCallable } from '../../services/callables';
 import { Thumbnail } from '../common/Photo';
 import { ListingStatusBadge } from './ListingStatusBadge';
-import type { GetActionButtonProps } from './useListingAction';
+import { useListingAction } from './useListingAction';
 
 interface UnclaimedListingCardProps {
   /** A search result may have an owner. It is shown, so that nobody adds it again. */
   listing: Listing;
-  getButtonProps: GetActionButtonProps;
 }
 
-export function UnclaimedListingCard({
-  listing,
-  getButtonProps,
-}: UnclaimedListingCardProps) {
+export function UnclaimedListingCard({ listing }: UnclaimedListingCardProps) {
   const { t, formatName, formatArea, formatPhone } = useFormatter();
   const navigation = useAppNavigation();
   const { clients } = useRuntime();
   const category = useCategory(listing.categoryId);
   const { id: listingId, title } = listing;
   const isUnclaimed = listing.ownerId === null;
-  const deleteButtonProps = getButtonProps({
-    name: 'delete',
-    listingId,
+  const deleteButtonProps = useListingAction({
     confirmation: {
       title: t('posting.deletion.title'),
       message: t('posting.deletion.message', { title }),

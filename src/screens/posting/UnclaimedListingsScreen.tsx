@@ -20,7 +20,6 @@ import {
 import { ModeratorGate } from '../editors/ModeratorGate';
 import { SearchToolbar } from '../editors/SearchToolbar';
 import { UnclaimedListingCard } from './UnclaimedListingCard';
-import { useListingAction } from './useListingAction';
 import { MAX_RESULT_COUNT, useListingLookup } from './useListingLookup';
 
 const SEARCH_DELAY_MS = 400;
@@ -32,17 +31,13 @@ type ListingListProps = Pick<
 
 function ListingList({ state, ...listProps }: ListingListProps) {
   const { t } = useFormatter();
-  const getButtonProps = useListingAction();
   return (
     <PagedCardList
       {...listProps}
       state={{ ...state, data: state.data?.filter(hasContent) }}
       errorTitle={t('posting.loadFailed')}
       renderItem={listing => (
-        <UnclaimedListingCard
-          listing={listing}
-          getButtonProps={getButtonProps}
-        />
+        <UnclaimedListingCard key={listing.id} listing={listing} />
       )}
     />
   );

@@ -8,31 +8,22 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useFormatter } from '../../i18n/useFormatter';
 import { invokeCallable } from '../../services/callables';
 import { setListingPaused } from '../../services/posting';
-import type { ListingAction } from './useListingAction';
+import { useListingAction } from './useListingAction';
 
-/** Describes each write that an owner can start from a listing's card. */
-export function useOwnerActions(
-  listingId: string,
-  values: ListingFormValues,
-): Record<ListingAction['name'], ListingAction> {
+/** Returns the button props of each write that an owner can start from a listing's card. */
+export function useOwnerActions(listingId: string, values: ListingFormValues) {
   const { t } = useFormatter();
   const { clients } = useRuntime();
   return {
-    pause: {
-      name: 'pause',
-      listingId,
+    pause: useListingAction({
       successMessage: t('posting.mine.paused'),
       sendRequest: () => setListingPaused(clients, listingId, true),
-    },
-    resume: {
-      name: 'resume',
-      listingId,
+    }),
+    resume: useListingAction({
       successMessage: t('posting.mine.resumed'),
       sendRequest: () => setListingPaused(clients, listingId, false),
-    },
-    withdraw: {
-      name: 'withdraw',
-      listingId,
+    }),
+    withdraw: useListingAction({
       confirmation: {
         title: t('posting.withdrawal.title'),
         message: t('posting.withdrawal.message'),
@@ -45,10 +36,8 @@ export function useOwnerActions(
           requestId: listingId,
           values,
         }),
-    },
-    delete: {
-      name: 'delete',
-      listingId,
+    }),
+    delete: useListingAction({
       confirmation: {
         title: t('posting.deletion.title'),
         message: t(
@@ -65,6 +54,6 @@ export function useOwnerActions(
       successMessage: t('common.deleted'),
       sendRequest: () =>
         invokeCallable(clients, deleteListingContract, { listingId }),
-    },
+    }),
   };
 }

@@ -105,15 +105,36 @@ describe('a reported person', () => {
     return { app, userPath: `users/${reportedUser.id}` };
   }
 
-  it('stays active when the report is dismissed', async () => {
+  it('stays active when the report is dismissed on a retry after a failed request', async () => {
     const { app, userPath } = await openPersonReport();
+    app.setFunctionsReachable(false);
+    await app.press('Dismiss');
+    await app.findByText('Check your connection and try again.');
 
+    app.setFunctionsReachable(true);
     await app.press('Dismiss');
 
     await app.findByText('Nobody is reported');
     expect(await readRecord(userPath)).toMatchObject({
       accountState: 'active',
     });
+  });
+
+  it('is suspended with the typed reason on a retry after a failed request', async () => {
+    const { app } = await openPersonReport();
+    await app.press('Suspend');
+    await app.fill('In your own words', 'Asked for a fee');
+    app.setFunctionsReachable(false);
+    await app.press('Suspend account');
+    await app.findByText('Check your connection and try again.');
+
+    app.setFunctionsReachable(true);
+    await app.press('Suspend account');
+
+    await app.findByText('Account suspended');
+    expect(await readRecords('suspensions')).toMatchObject([
+      { reason: 'Asked for a fee' },
+    ]);
   });
 
   it('is suspended from the report and restored from the suspended accounts', async () => {

@@ -59,6 +59,18 @@ describe('My Listings', () => {
     await waitFor(async () => expect(await readPublishedIds()).toEqual([]));
   });
 
+  it('completes a pause once a cut connection returns', async () => {
+    const app = await openMyListings();
+    await app.findByText('Approved');
+    app.setBackendReachable(false);
+    await app.press('Pause: Meghna Pharmacy');
+
+    app.setBackendReachable(true);
+
+    await app.findByText('The listing is hidden now');
+    expect(await readListing('listing')).toMatchObject({ status: 'paused' });
+  });
+
   it('publishes a listing on resume', async () => {
     const app = await openMyListings({ status: 'paused', pausedBy: 'owner' });
 
@@ -98,6 +110,20 @@ describe('My Listings', () => {
   it('deletes a listing after confirmation', async () => {
     const app = await openMyListings();
 
+    await app.press('Delete: Meghna Pharmacy');
+    await app.press('Delete listing');
+
+    expect(await app.findByText('No listings yet')).toBeOnTheScreen();
+  });
+
+  it('deletes a listing on a retry after a failed request', async () => {
+    const app = await openMyListings();
+    app.setFunctionsReachable(false);
+    await app.press('Delete: Meghna Pharmacy');
+    await app.press('Delete listing');
+    await app.findByText('Check your connection and try again.');
+
+    app.setFunctionsReachable(true);
     await app.press('Delete: Meghna Pharmacy');
     await app.press('Delete listing');
 

@@ -10,8 +10,7 @@ import {
   listModerationHistoryContract,
 } from '../../../domain/moderation/contracts';
 import type { PersonReport } from '../../../domain/moderation/report';
-import { useCallableMutation } from '../../../hooks/useCallable';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useCallableAction } from '../../../hooks/useCallableAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { usePagedSubscription } from '../../../hooks/usePagedSubscription';
@@ -45,13 +44,11 @@ function ReportedContent({ source, content, photoId }: PersonReport) {
 
 function PersonReportCard({ report }: { report: PersonReport }) {
   const { t, formatTimeAgo } = useFormatter();
-  const { showToast, showError } = useDialogs();
   const isOnline = useIsOnline();
   const now = useNow();
-  const dismissal = useCallableMutation(dismissPersonReportContract, {
+  const dismissal = useCallableAction(dismissPersonReportContract, {
     invalidates: [listModerationHistoryContract],
-    onSuccess: () => showToast(t('moderation.decisions.dismissReports.done')),
-    onError: showError,
+    successMessage: t('moderation.decisions.dismissReports.done'),
   });
   return (
     <Card>
@@ -73,7 +70,7 @@ function PersonReportCard({ report }: { report: PersonReport }) {
           fill
           isLoading={dismissal.isPending}
           isDisabled={!isOnline}
-          onPress={() => dismissal.mutate({ reportId: report.id })}
+          onPress={() => dismissal.performAction({ reportId: report.id })}
         />
         <SuspendButton
           userId={report.reportedUserId}

@@ -9,8 +9,7 @@ import {
 } from '../../../domain/moderation/contracts';
 import { restoreAccountContract } from '../../../domain/suspension/contracts';
 import type { Suspension } from '../../../domain/suspension/suspension';
-import { useCallableMutation } from '../../../hooks/useCallable';
-import { useDialogs } from '../../../hooks/useDialogs';
+import { useCallableAction } from '../../../hooks/useCallableAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { usePagedSubscription } from '../../../hooks/usePagedSubscription';
@@ -23,26 +22,17 @@ import { QueueList } from './QueueList';
 
 function SuspensionCard({ userId, name, reason, createdAt }: Suspension) {
   const { t, formatDateTime } = useFormatter();
-  const { showToast, showError, requestConfirmation } = useDialogs();
   const isOnline = useIsOnline();
   const now = useNow();
-  const restoration = useCallableMutation(restoreAccountContract, {
+  const restoration = useCallableAction(restoreAccountContract, {
     invalidates: [getListingReviewContract, listModerationHistoryContract],
-    onSuccess: () => showToast(t('moderation.suspended.restored')),
-    onError: showError,
+    successMessage: t('moderation.suspended.restored'),
   });
-
-  async function restoreAccount() {
-    const isConfirmed = await requestConfirmation({
-      title: t('moderation.suspended.restoreTitle', { name }),
-      message: t('moderation.suspended.restoreMessage'),
-      confirmLabel: t('moderation.suspended.confirmRestore'),
-    });
-    if (isConfirmed) {
-      restoration.mutate({ userId });
-    }
-  }
-
+  const confirmation = {
+    title: t('moderation.suspended.restoreTitle', { name }),
+    message: t('moderation.suspended.restoreMessage'),
+    confirmLabel: t('moderation.suspended.confirmRestore'),
+  };
   return (
     <Card>
       <SummaryRow
@@ -61,7 +51,7 @@ function SuspensionCard({ userId, name, reason, createdAt }: Suspension) {
         isCompact
         isLoading={restoration.isPending}
         isDisabled={!isOnline}
-        onPress={restoreAccount}
+        onPress={() => restoration.performAction({ userId }, confirmation)}
       />
     </Card>
   );
