@@ -9,6 +9,7 @@ import {
   MAX_REVIEW_ROW_COUNT,
 } from '../../../src/domain/moderation/contracts';
 import type { Report } from '../../../src/domain/moderation/report';
+import { userCollection } from '../accounts/users';
 import { db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { toRecord, toRecords } from '../core/documents';
@@ -28,7 +29,7 @@ export async function readOwner(
   { ownerId }: Listing,
 ): Promise<User | null> {
   return ownerId
-    ? toRecord<User>(await transaction.get(db.collection('users').doc(ownerId)))
+    ? toRecord<User>(await transaction.get(userCollection.doc(ownerId)))
     : null;
 }
 

@@ -1,12 +1,15 @@
 import {
   AUTO_PAUSE_REPORT_COUNT,
-  groupReports,
+  type Report,
 } from '../../../src/domain/moderation/report';
+import { HOUR_MS } from '../../../src/domain/time/dhakaTime';
 import { db } from '../core/admin';
-import { deleteDocuments } from '../core/documents';
-import { listingCollection } from '../listingIndex/publisher';
+import { toRecords } from '../core/documents';
 import { AUTO_PAUSE, openReports, queryOpenReports } from './listingReports';
 import { changeListingState, readSubmittedListing } from './listingState';
+
+/** Spans many runs of the job, and keeps its reads independent of the moderators' backlog. */
+const MAX_REPORT_AGE_MS = HOUR_MS;
 
 function pauseIfReported(listingId: string, now: number): Promise<void> {
   return db.runTransaction(async transaction => {
@@ -21,26 +24,14 @@ function pauseIfReported(listingId: string, now: number): Promise<void> {
   });
 }
 
-/** Pauses each public listing with enough open reports, and deletes those of deleted listings. */
+/** Repeats the automatic pause of `reportListing` for each recently reported listing. */
 export async function reconcileOpenReports(now: number): Promise<void> {
-  const { docs } = await openReports.select('listingId').get();
-  const groups = groupReports(docs, report => report.get('listingId'));
-  if (groups.length === 0) {
-    return;
-  }
-  const listings = await db.getAll(
-    ...groups.map(({ subjectId }) => listingCollection.doc(subjectId)),
-    { fieldMask: ['status'] },
+  const reports = toRecords<Report>(
+    await openReports
+      .where('createdAt', '>=', new Date(now - MAX_REPORT_AGE_MS))
+      .get(),
   );
-  for (const [index, { subjectId: listingId, reports }] of groups.entries()) {
-    const status = listings[index]?.get('status');
-    if (status === undefined) {
-      await deleteDocuments(queryOpenReports(listingId));
-    } else if (
-      status === 'approved' &&
-      reports.length >= AUTO_PAUSE_REPORT_COUNT
-    ) {
-      await pauseIfReported(listingId, now);
-    }
+  for (const listingId of new Set(reports.map(report => report.listingId))) {
+    await pauseIfReported(listingId, now);
   }
 }

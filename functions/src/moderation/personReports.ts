@@ -7,6 +7,7 @@ import {
   RETENTION_MS,
   type PersonReport,
 } from '../../../src/domain/moderation/report';
+import { userCollection } from '../accounts/users';
 import { db } from '../core/admin';
 import { addAuditEntry } from '../core/audit';
 import { defineCallable } from '../core/callable';
@@ -39,7 +40,7 @@ export async function addPersonReport(
     createKeyedHash(reporter.id, fields.reportedUserId, fields.source),
   );
   const reportedUser = requireRecord<User>(
-    await transaction.get(db.collection('users').doc(fields.reportedUserId)),
+    await transaction.get(userCollection.doc(fields.reportedUserId)),
   );
   const previous = toRecord<PersonReport>(await transaction.get(reference));
   const isAlreadyOpen = previous?.status === 'open';

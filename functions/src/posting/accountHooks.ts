@@ -87,7 +87,7 @@ export const accountHooks = {
   async purge(uid, now) {
     await changeOwnedListings(uid, async (transaction, listing) => {
       await deleteNotificationsAbout(listing.id);
-      removeListing(transaction, listing, now);
+      await removeListing(transaction, listing, now);
     });
     await deleteDocuments(holdCollection.where('ownerId', '==', uid));
   },

@@ -27,8 +27,8 @@ export const deleteListing = defineCallable(
     await db.runTransaction(async transaction => {
       const currentListing = await readListing(transaction, listingId);
       if (currentListing) {
+        await removeListing(transaction, currentListing, now);
         saveHold(transaction, currentListing, now);
-        removeListing(transaction, currentListing, now);
       }
     });
     // A request may have arrived between the first cancellation and the deletion.

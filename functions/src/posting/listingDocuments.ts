@@ -16,6 +16,7 @@ import { db } from '../core/admin';
 import { requireRecord, toRecord } from '../core/documents';
 import { createScopedId } from '../core/hashes';
 import { listingCollection } from '../listingIndex/publisher';
+import { queryOpenReports } from '../moderation/listingReports';
 import {
   assertPhotosOwned,
   markPhotosAttached,
@@ -129,13 +130,15 @@ export function writeListing(
   );
 }
 
-/** Deletes the document and detaches its photos. */
-export function removeListing(
+/** Deletes the document and its open reports, and detaches its photos. Call it before the transaction's other writes. */
+export async function removeListing(
   transaction: Transaction,
   listing: StoredListing,
   now: number,
-): void {
+): Promise<void> {
   const reference = listingCollection.doc(listing.id);
+  const reports = await transaction.get(queryOpenReports(listing.id));
+  reports.forEach(({ ref }) => transaction.delete(ref));
   transaction.delete(reference);
   markPhotosUnattached(
     transaction,

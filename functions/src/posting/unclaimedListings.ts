@@ -72,7 +72,7 @@ export const deleteUnclaimedListing = defineCallable(
       const listing = await readListing(transaction, listingId);
       assertUnclaimed(listing);
       if (listing) {
-        removeListing(transaction, listing, now);
+        await removeListing(transaction, listing, now);
         addAuditEntry(
           transaction,
           {

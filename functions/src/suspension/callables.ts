@@ -6,6 +6,7 @@ import {
   suspendAccountContract,
 } from '../../../src/domain/suspension/contracts';
 import type { Suspension } from '../../../src/domain/suspension/suspension';
+import { userCollection } from '../accounts/users';
 import { db } from '../core/admin';
 import { addAuditEntry } from '../core/audit';
 import { defineCallable } from '../core/callable';
@@ -22,7 +23,7 @@ import {
 } from './records';
 
 async function readAccount(transaction: Transaction, uid: string) {
-  const userReference = db.collection('users').doc(uid);
+  const userReference = userCollection.doc(uid);
   const user = requireRecord<User>(await transaction.get(userReference));
   if (user.accountState === 'deleting') {
     throw new AppError('common.notFound', 'accountState is deleting');

@@ -12,6 +12,7 @@ import {
 } from '../../fixtures/directory';
 import { readRecords, writeRecord } from '../../fixtures/documents';
 import { readPublishedIds } from '../../fixtures/listingIndex';
+import { addReports } from '../../fixtures/moderation';
 import { createPhoto } from '../../fixtures/photos';
 import { readListing } from '../../fixtures/posting';
 import { createTestUser, type TestUser } from '../../fixtures/users';
@@ -51,6 +52,15 @@ describe('deleteListing', () => {
     await deletePhotosUnattachedSince(now);
 
     expect(await readRecords('photoFiles')).toEqual([]);
+  });
+
+  it('deletes the open reports', async () => {
+    const { id: listingId } = await createListing({ ownerId: owner.id });
+    await addReports(listingId, 1);
+
+    await deleteListing.run({ listingId }, owner.id, now);
+
+    expect(await readRecords('reports')).toEqual([]);
   });
 
   it('cancels a future booking', async () => {
