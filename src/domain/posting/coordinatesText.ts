@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../geo/coordinates';
 import { toAsciiDigits } from '../text/digits';
 
-const PAIR_PATTERN = /(-?\d+\.\d+)(?:[,\s]|%2C)+(-?\d+\.\d+)/i;
+const PAIR_PATTERN = /(-?\d+\.\d+)(?:[,\s°N]|%2C)+(-?\d+\.\d+)/i;
+/** The marker in a Google Maps link, whose `@lat,lng` is only the centre of the view. */
+const MARKER_PATTERN = /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/;
 const MAX_TEXT_LENGTH = 1000;
 
 const coordinatesSchema = z.object({
@@ -10,12 +12,14 @@ const coordinatesSchema = z.object({
   lng: longitudeSchema,
 });
 
-/** Reads `23.2262, 90.6547` in either script, alone or inside a map link. */
+/** Reads `23.2262, 90.6547` or `23.2262° N, 90.6547° E` in either script, alone or inside a map link. */
 export const coordinatesTextSchema = z
   .string()
   .max(MAX_TEXT_LENGTH)
   .transform((text, context) => {
-    const [, lat, lng] = PAIR_PATTERN.exec(toAsciiDigits(text)) ?? [];
+    const asciiText = toAsciiDigits(text);
+    const [, lat, lng] =
+      MARKER_PATTERN.exec(asciiText) ?? PAIR_PATTERN.exec(asciiText) ?? [];
     const result = coordinatesSchema.safeParse({
       lat: Number(lat),
       lng: Number(lng),

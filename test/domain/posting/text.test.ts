@@ -22,6 +22,8 @@ describe('coordinatesTextSchema', () => {
   it.each([
     '23.2262, 90.6547',
     '(২৩.২২৬২ ৯০.৬৫৪৭)',
+    '23.22620° N, 90.65470° E',
+    'https://www.google.com/maps/place/Shop/@23.2301,90.6412,14z/data=!8m2!3d23.2262!4d90.6547',
     'https://www.google.com/maps/@23.2262,90.6547,17z',
     'https://www.google.com/maps/search/?api=1&query=23.2262%2C90.6547',
   ])('parses %s', text => {
