@@ -43,3 +43,14 @@ export function needsConfirmation(
 ): boolean {
   return confirmedAt === null || now - confirmedAt > CONFIRMATION_INTERVAL_MS;
 }
+
+/** Returns `contact` without a `confirmedAt` that belongs to its previous `phone`. */
+export function clearOutdatedConfirmation(
+  contact: EmergencyContact,
+  previousContact: EmergencyContact | null,
+): EmergencyContact {
+  const isOutdated =
+    contact.confirmedAt === previousContact?.confirmedAt &&
+    contact.phone !== previousContact.phone;
+  return isOutdated ? { ...contact, confirmedAt: null } : contact;
+}

@@ -57,6 +57,30 @@ it('lists a contact confirmed over a year ago until the moderator confirms it', 
   await waitFor(() => expect(app.queryAllByText(/Station/).length).toBe(0));
 });
 
+it('marks a confirmed contact as unconfirmed when its phone changes', async () => {
+  await saveReferenceRecords('emergencyContacts', [
+    {
+      id: 'station',
+      type: 'police',
+      name: 'River Station',
+      phone: '01000000031',
+      confirmedAt: Date.now() - DAY_MS,
+    },
+  ]);
+  const app = await renderApp({
+    user,
+    link: 'moderation/contacts/edit?recordId=station',
+  });
+
+  await app.fill('Phone', '01000000032');
+  await app.press('Save');
+
+  await app.findByText('Saved');
+  expect(await readRecords('emergencyContacts')).toMatchObject([
+    { phone: '01000000032', confirmedAt: null },
+  ]);
+});
+
 it('saves one event at its Dhaka time when a lost response is retried', async () => {
   const app = await renderApp({
     user,

@@ -5,6 +5,7 @@ import { SelectField } from '../../../components/form/SelectField';
 import { SwitchRow } from '../../../components/form/SwitchField';
 import { TextField } from '../../../components/form/TextField';
 import {
+  clearOutdatedConfirmation,
   CONTACT_TYPES,
   emergencyContactSchema,
 } from '../../../domain/contacts/emergencyContact';
@@ -24,7 +25,9 @@ function ContactForm({ target }: { target: EditTarget<'emergencyContacts'> }) {
   const { clock } = usePlatformAdapters();
   const { id, record } = target;
   const form = useSchemaForm(
-    emergencyContactSchema,
+    emergencyContactSchema.transform(contact =>
+      clearOutdatedConfirmation(contact, record),
+    ),
     record ?? {
       id,
       type: undefined,
