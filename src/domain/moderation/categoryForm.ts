@@ -23,6 +23,10 @@ export const categoryFormSchema = categorySchema.extend({
     ),
 });
 
+export function getNextSort(categories: readonly Category[]): number {
+  return Math.max(0, ...categories.map(({ sort }) => sort)) + SORT_STEP;
+}
+
 /** Returns an unnamed top-level category that sorts after every one of `categories`. */
 export function createBlankCategory(
   id: string,
@@ -36,7 +40,7 @@ export function createBlankCategory(
     icon: 'shape',
     tone: 'blue',
     kind: 'service',
-    sort: Math.max(0, ...categories.map(({ sort }) => sort)) + SORT_STEP,
+    sort: getNextSort(categories),
     synonyms: [],
   };
 }

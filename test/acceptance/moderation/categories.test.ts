@@ -1,4 +1,9 @@
-import { createListing, loadStarterCategories } from '../../fixtures/directory';
+import { STARTER_CATEGORIES } from '../../../src/domain/categories/starterCategories';
+import {
+  createListing,
+  loadStarterCategories,
+  saveReferenceRecords,
+} from '../../fixtures/directory';
 import { readRecord, readRecords } from '../../fixtures/documents';
 import { createModerator } from '../../fixtures/moderation';
 import { renderApp, renderApps } from '../../support/renderApp';
@@ -36,29 +41,54 @@ it('keeps the form after a lost response and saves one category on retry', async
   expect(await readRecords('categories')).toMatchObject([{ name: 'Plumber' }]);
 });
 
+it('gives a new category the kind of the parent that is chosen', async () => {
+  await saveReferenceRecords(
+    'categories',
+    STARTER_CATEGORIES.filter(({ id }) => id === 'doctor'),
+  );
+  const app = await renderApp({
+    user: await createModerator(),
+    link: EDITOR_LINK,
+  });
+
+  await app.press(/^Inside/);
+  await app.press(/^Doctor/, 'radio');
+
+  expect(
+    await app.findByRole('button', { name: 'Type of listing: Doctor' }),
+  ).toBeOnTheScreen();
+});
+
 describe('deleting a category', () => {
-  async function deletePlumberCategory() {
+  async function openDeleteConfirmation() {
     await loadStarterCategories();
     const app = await renderApp({
       user: await createModerator(),
       link: `${EDITOR_LINK}?recordId=plumber`,
     });
     await app.press('Delete');
-    await app.press('Yes, delete');
     return app;
   }
 
-  it('deletes an empty category after confirmation', async () => {
-    const app = await deletePlumberCategory();
+  it('deletes an empty category once when a lost response is retried', async () => {
+    const app = await openDeleteConfirmation();
+    app.dropNextCallableResponse();
+    await app.press('Yes, delete');
+    await app.findByText('Check your connection and try again.');
+
+    await app.press('Delete');
+    await app.press('Yes, delete');
 
     await app.findByText('Deleted');
     expect(await readRecord('categories/plumber')).toBeNull();
+    expect(await readRecords('auditLog')).toHaveLength(1);
   });
 
   it('explains that a category with listings cannot be deleted', async () => {
     await createListing({ categoryId: 'plumber' });
+    const app = await openDeleteConfirmation();
 
-    const app = await deletePlumberCategory();
+    await app.press('Yes, delete');
 
     expect(
       await app.findByText(/This category has listings/),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { BilingualField } from '../../../components/form/BilingualField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
@@ -14,6 +15,7 @@ import {
 } from '../../../domain/moderation/categoryForm';
 import {
   getCategoryAppearance,
+  useCategory,
   useReferenceData,
 } from '../../../hooks/useDirectory';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -32,7 +34,7 @@ function CategoryForm({ target }: { target: EditTarget<'categories'> }) {
     sort: formatDigits(category.sort),
     synonyms: category.synonyms.join(', '),
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const iconField = useController({ control, name: 'icon' }).field;
   const selectedTone = useWatch({ control, name: 'tone' });
   const parentOptions = getChildCategories(categories, null)
@@ -43,6 +45,16 @@ function CategoryForm({ target }: { target: EditTarget<'categories'> }) {
       icon: getCategoryAppearance(parent).icon,
       aliases: [parent.name, parent.nameEn],
     }));
+
+  const parentKind = useCategory(useWatch({ control, name: 'parentId' }))?.kind;
+  const isNew = target.record === null;
+
+  // A kind cannot change once there are listings, so a new child starts with its parent's.
+  useEffect(() => {
+    if (isNew && parentKind) {
+      setValue('kind', parentKind);
+    }
+  }, [isNew, parentKind, setValue]);
 
   return (
     <RecordForm
