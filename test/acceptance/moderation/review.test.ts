@@ -116,6 +116,29 @@ it('refuses an approval and shows the new version when the owner edited during t
   expect(await app.findByText('Edited Title')).toBeOnTheScreen();
 });
 
+it('keeps the review on screen after a lost response and approves once on retry', async () => {
+  await createPendingListing({ id: 'shop', title });
+  const app = await renderApp({ user: moderator, link: REVIEW_LINK });
+  await app.findByText(title);
+  app.dropNextCallableResponse();
+  await app.press('Approve');
+  await app.findByText('Check your connection and try again.');
+
+  await app.press('Approve');
+
+  await app.findByText('Listing approved');
+  expect(await readRecords('auditLog')).toHaveLength(1);
+});
+
+it("dials the listing's phone from its review", async () => {
+  await createPendingListing({ id: 'shop', title, phone: '01000000021' });
+  const app = await renderApp({ user: moderator, link: REVIEW_LINK });
+
+  await app.press(`Call ${title}`);
+
+  expect(app.device.dialledPhones).toEqual(['01000000021']);
+});
+
 it('keeps the rejection reason after a lost response and rejects once on retry', async () => {
   await createPendingListing({ id: 'shop' });
   const app = await renderApp({ user: moderator, link: REVIEW_LINK });

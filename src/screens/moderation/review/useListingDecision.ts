@@ -1,4 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { hasErrorCode } from '../../../domain/callables/AppError';
+import type { CallableContract } from '../../../domain/callables/contract';
 import {
   approveListingContract,
   dismissReportsContract,
@@ -9,7 +11,6 @@ import {
   restoreListingContract,
   type ReviewedState,
 } from '../../../domain/moderation/contracts';
-import type { CallableContract } from '../../../domain/callables/contract';
 import type { ListingDecision } from '../../../domain/moderation/decisions';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { LISTING_QUERY_KEY } from '../../../hooks/useListing';
@@ -39,12 +40,15 @@ export function useListingDecision() {
       invokeCallable(clients, CONTRACTS[decision], payload),
     onSuccess: (_result, { decision }) =>
       showToast(t(`moderation.decisions.${decision}.done`)),
-    onSettled(_result, _error, { listingId }) {
+    onSettled(_result, error, { listingId }) {
       const outdatedKeys = [
         [LISTING_QUERY_KEY, listingId],
-        [getListingReviewContract.name],
         [listModerationHistoryContract.name],
       ];
+      // After a lost response, a reload would replace the button that retries the decision.
+      if (!hasErrorCode(error, 'common.network')) {
+        outdatedKeys.push([getListingReviewContract.name]);
+      }
       outdatedKeys.forEach(queryKey =>
         queryClient.invalidateQueries({ queryKey }),
       );
