@@ -4,6 +4,7 @@ import { CellError } from './errors';
 export class Row {
   readonly problems: string[] = [];
   readonly warnings: string[] = [];
+  isSkipped = false;
   private readonly invalidColumns = new Set<string>();
 
   constructor(
@@ -44,6 +45,12 @@ export class Row {
 
   addWarning(column: string, cause: string): void {
     this.warnings.push(this.formatMessage(column, cause));
+  }
+
+  /** Leaves the row out of the import, with a warning. */
+  markSkipped(cause: string): void {
+    this.isSkipped = true;
+    this.warnings.push(`${this.label}: is skipped, because ${cause}`);
   }
 
   private formatMessage(column: string, cause: string): string {

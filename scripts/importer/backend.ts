@@ -3,7 +3,10 @@ import { readDepartureBookings } from '../../functions/src/bookings/cancellation
 import { db } from '../../functions/src/core/admin';
 import { toRecord, toRecords } from '../../functions/src/core/documents';
 import { bumpCollectionVersion } from '../../functions/src/listingIndex/manifest';
-import { publishListings } from '../../functions/src/listingIndex/publisher';
+import {
+  listingCollection,
+  publishListings,
+} from '../../functions/src/listingIndex/publisher';
 import { createBulkWriteMarker } from '../../functions/src/listingIndex/trigger';
 import { toDocumentData } from '../../src/domain/documents/timestamps';
 import {
@@ -17,6 +20,7 @@ import {
   type ReferenceRecord,
 } from '../../src/domain/reference/collections';
 import { findInvalidatedBookings } from '../../src/domain/schedules/invalidation';
+import type { ListingKey } from './formats/listings';
 import type { RecordFields } from './parseFile';
 
 const CHUNK_SIZE = 250;
@@ -35,6 +39,16 @@ export async function readCollection<Name extends ReferenceCollection>(
   name: Name,
 ): Promise<ReferenceRecord<Name>[]> {
   return toRecords(await db.collection(name).get());
+}
+
+/** Omits drafts and rejected listings, which may never become public. */
+export async function readListingKeys(): Promise<ListingKey[]> {
+  return toRecords(
+    await listingCollection
+      .where('status', 'in', ['pending', 'approved', 'paused'])
+      .select('categoryId', 'title', 'phone')
+      .get(),
+  );
 }
 
 /** Returns why a departure's row must not be imported, or null. Only the app's editor tells passengers. */

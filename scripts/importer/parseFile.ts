@@ -42,7 +42,7 @@ function parseRow(
       `is not valid. ${message}`,
     );
   }
-  return data && row.problems.length === 0
+  return data && row.problems.length === 0 && !row.isSkipped
     ? { row, fields, record: { id: fields.id, ...data } }
     : null;
 }

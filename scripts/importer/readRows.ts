@@ -1,6 +1,10 @@
+import {
+  expandScientificNotation,
+  isScientificNotation,
+} from './cells/scientificNotation';
 import { cleanCell } from './cells/text';
 import { findColumn, type Columns } from './columns';
-import { ImportError } from './errors';
+import { CellError, ImportError } from './errors';
 import { MAX_HEADER_ROW_NUMBER, readSheets, type Sheet } from './readSheets';
 import { Row } from './Row';
 
@@ -59,13 +63,25 @@ function assertValidHeader(
   }
 }
 
+/** Throws when a spreadsheet saved something else in place of the cell's value. */
+function assertIntactValue(text: string): void {
+  if (FORMULA_ERROR_PATTERN.test(text)) {
+    throw new CellError('is the error of a spreadsheet formula');
+  }
+  if (isScientificNotation(text)) {
+    throw new CellError(
+      'is in scientific notation, which drops digits; format the column as text and enter it again',
+    );
+  }
+}
+
 function createRow(
   label: string,
   cells: string[],
   { columnNames }: Header,
   { requiredColumns }: TableLayout,
 ): Row {
-  const texts = cells.map(cleanCell);
+  const texts = cells.map(cleanCell).map(expandScientificNotation);
   const row = new Row(
     label,
     Object.fromEntries(
@@ -81,10 +97,8 @@ function createRow(
       'is beyond the last header; quote any value that contains the delimiter',
     );
   }
-  for (const column of columnNames) {
-    if (column && FORMULA_ERROR_PATTERN.test(row.getText(column) ?? '')) {
-      row.addProblem(column, 'is the error of a spreadsheet formula');
-    }
+  for (const column of columnNames.filter(name => name !== undefined)) {
+    row.parseCell(column, assertIntactValue);
   }
   requiredColumns
     .filter(column => !row.getText(column))

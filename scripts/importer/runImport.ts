@@ -32,7 +32,7 @@ export async function runImport(
     (await createDryRunReader(options.categoriesPath));
   const { parsedRows, problems, warnings } = await parseFile(
     options.filePath,
-    await createFormat(options.type, readCollection),
+    await createFormat(options.type, readCollection, backend?.readListingKeys),
     options.type === 'departures' ? backend?.findBookingConflict : undefined,
   );
 

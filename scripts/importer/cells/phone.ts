@@ -10,7 +10,6 @@ const EXTENSION_PATTERN = /ext\.?:?\s*\d.*/is;
 /** A bracket that holds words, such as a name or calling hours. */
 const ANNOTATION_PATTERN = /\([^)]*\p{L}[^)]*\)/gu;
 const NUMBER_PATTERN = /\+?\d[\d ().\u2010-\u2015-]*/g;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
 /** Five-digit short codes start with 1. Other numbers of this length lack an area code. */
 const LOCAL_NUMBER_PATTERN = /^[2-9]\d{4,8}$/;
 
@@ -51,13 +50,7 @@ export function parsePhones(
   text: string,
   type: 'mobile' | 'contact',
 ): [string, ...string[]] {
-  const asciiText = toAsciiDigits(text);
-  if (SCIENTIFIC_NOTATION_PATTERN.test(asciiText)) {
-    throw new CellError(
-      'is in scientific notation, which drops digits; format the column as text and enter it again',
-    );
-  }
-  const numbersText = asciiText
+  const numbersText = toAsciiDigits(text)
     .replace(ANNOTATION_PATTERN, ',')
     .replace(EXTENSION_PATTERN, '')
     .replace(/\.0$/, '');

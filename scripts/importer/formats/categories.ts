@@ -3,13 +3,12 @@ import {
   LISTING_KINDS,
   type Category,
 } from '../../../src/domain/categories/category';
+import { getNextSort } from '../../../src/domain/moderation/categoryForm';
 import { parseNumber } from '../../../src/domain/text/digits';
 import { createEnumParser, createLookup, toMatchKey } from '../cells/text';
 import { selectColumns } from '../columns';
 import type { ImportFormat } from '../parseFile';
 import { createRecordId, readNames, splitList } from './commonFields';
-
-const SORT_STEP = 10;
 
 const parseKind = createEnumParser(LISTING_KINDS);
 
@@ -89,7 +88,7 @@ export function createCategoriesFormat(
         sort:
           row.parseCell('sort', text => parseNumber(text) ?? text) ??
           existing?.sort ??
-          Math.max(0, ...categories.map(({ sort }) => sort)) + SORT_STEP,
+          getNextSort(categories),
         synonyms: row.parseCell('synonyms', splitList),
       };
       const category = categorySchema.safeParse(fields).data;

@@ -26,15 +26,22 @@ export function createIdAssigner<Key extends object>(
   existingRecords: (NoInfer<Key> & { id: string })[],
   getKeyValues: (fields: Key) => (string | null | undefined)[],
 ) {
-  const existingIds = new Map(
+  const existingIds = new Set(existingRecords.map(({ id }) => id));
+  const existingIdsByKey = new Map(
     existingRecords.map(record => [
       createRecordId(...getKeyValues(record)),
       record.id,
     ]),
   );
-  return <Fields extends Key>(fields: Fields) => {
+  return <Fields extends Key>(row: Row, fields: Fields) => {
     const derivedId = createRecordId(...getKeyValues(fields));
-    return { id: existingIds.get(derivedId) ?? derivedId, ...fields };
+    const existingId = existingIdsByKey.get(derivedId);
+    if (!existingId && existingIds.has(derivedId)) {
+      row.markSkipped(
+        'its record was corrected in the app after an earlier import',
+      );
+    }
+    return { id: existingId ?? derivedId, ...fields };
   };
 }
 

@@ -55,7 +55,7 @@ export function createContactsFormat(
     requiredColumns: ['type', 'name', 'phone'],
     schema: emergencyContactSchema,
     readFields: row =>
-      assignId({
+      assignId(row, {
         type: row.parseCell('type', parseType),
         ...readNames(row),
         phone: readPhone(row, 'contact'),

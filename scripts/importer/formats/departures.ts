@@ -136,7 +136,7 @@ export function createDeparturesFormat(
           `has ${times.length} times for ${stopIds.length} stops`,
         );
       }
-      return assignId({
+      return assignId(row, {
         mode,
         operator: readLine(row, 'operator'),
         operatorEn: readLine(row, 'operatorEn'),

@@ -6,7 +6,7 @@ import type { ImportFormat } from '../parseFile';
 import { createCategoriesFormat } from './categories';
 import { createContactsFormat } from './contacts';
 import { createDeparturesFormat } from './departures';
-import { createListingsFormat } from './listings';
+import { createListingsFormat, type ListingKey } from './listings';
 import { createPlacesFormat } from './places';
 import { createStopsFormat } from './stops';
 
@@ -29,6 +29,7 @@ export type CollectionReader = <Name extends ReferenceCollection>(
 export async function createFormat(
   type: ImportType,
   readCollection: CollectionReader,
+  readListingKeys?: () => Promise<ListingKey[]>,
 ): Promise<ImportFormat> {
   switch (type) {
     case 'categories':
@@ -38,7 +39,10 @@ export async function createFormat(
         (await readCollection('emergencyContacts')) ?? [],
       );
     case 'listings':
-      return createListingsFormat((await readCollection('categories')) ?? []);
+      return createListingsFormat(
+        (await readListingKeys?.()) ?? [],
+        (await readCollection('categories')) ?? [],
+      );
     case 'places':
       return createPlacesFormat((await readCollection('places')) ?? []);
     case 'stops':

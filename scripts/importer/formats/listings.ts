@@ -2,6 +2,7 @@ import type { Category } from '../../../src/domain/categories/category';
 import {
   listingContentSchema,
   PRICE_UNITS,
+  type Listing,
 } from '../../../src/domain/listings/listing';
 import { hasPriceDetails, parseAmounts } from '../cells/amounts';
 import { parseHours } from '../cells/hours';
@@ -11,8 +12,11 @@ import { parseWeekdays } from '../cells/weekdays';
 import { selectColumns } from '../columns';
 import type { ImportFormat } from '../parseFile';
 import type { Row } from '../Row';
-import { createRecordId, readLine, readPhone, readPin } from './commonFields';
+import { createIdAssigner, readLine, readPhone, readPin } from './commonFields';
 import { ATTRIBUTE_COLUMNS, readAttributes } from './listingAttributes';
+
+/** The fields by which a row finds its existing listing. */
+export type ListingKey = Pick<Listing, 'id' | 'categoryId' | 'title' | 'phone'>;
 
 const parsePriceUnit = createEnumParser(
   PRICE_UNITS,
@@ -71,7 +75,14 @@ function readDescription(
   return lines.filter(Boolean).join('\n') || undefined;
 }
 
-export function createListingsFormat(categories: Category[]): ImportFormat {
+export function createListingsFormat(
+  existingListings: ListingKey[],
+  categories: Category[],
+): ImportFormat {
+  const assignId = createIdAssigner<Partial<ListingKey>>(
+    existingListings,
+    ({ categoryId, title, phone }) => [categoryId, title, phone],
+  );
   const findCategory = createCategoryLookup(categories);
   return {
     columns: {
@@ -98,15 +109,12 @@ export function createListingsFormat(categories: Category[]): ImportFormat {
       const category = row.parseCell('category', findCategory);
       // The default lets the schema check the other cells of a row with an unknown category.
       const kind = category?.kind ?? 'place';
-      const title = readLine(row, 'title');
-      const phone = readPhone(row, 'mobile');
       const hours = readHours(row);
-      return {
-        id: createRecordId(category?.id, title, phone),
+      return assignId(row, {
         categoryId: category?.id,
         kind,
-        title,
-        phone,
+        title: readLine(row, 'title'),
+        phone: readPhone(row, 'mobile'),
         area: row.parseCell('area', parseArea),
         address: readLine(row, 'address'),
         ...readPin(row),
@@ -115,7 +123,7 @@ export function createListingsFormat(categories: Category[]): ImportFormat {
         hours,
         description: readDescription(row, !!hours),
         attrs: readAttributes(row, kind),
-      };
+      });
     },
   };
 }

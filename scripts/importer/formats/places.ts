@@ -24,7 +24,7 @@ export function createPlacesFormat(existingPlaces: Place[]): ImportFormat {
     requiredColumns: ['name', 'area'],
     schema: placeSchema,
     readFields: row =>
-      assignId({
+      assignId(row, {
         ...readNames(row),
         area: row.parseCell('area', parseArea),
         history: row.getText('history'),

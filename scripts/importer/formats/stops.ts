@@ -18,7 +18,7 @@ export function createStopsFormat(existingStops: Stop[]): ImportFormat {
     requiredColumns: ['mode', 'name'],
     schema: stopSchema,
     readFields: row =>
-      assignId({
+      assignId(row, {
         mode: row.parseCell('mode', parseMode),
         ...readNames(row),
         ...readPin(row),

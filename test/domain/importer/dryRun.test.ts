@@ -216,6 +216,32 @@ describe('listings', () => {
     });
   });
 
+  it('reads a count in scientific notation that has every digit', async () => {
+    const [listing] = await readRecords(
+      'listings',
+      'category,title,phone,area,experienceYears\ndoctor,Dr. Rahman,01000000201,Kachua,2.0E+01',
+    );
+
+    expect(listing.attrs.experienceYears).toBe(20);
+  });
+
+  it.each([
+    ['price', '01000000201,Kachua,2.0E+03'],
+    ['phone', '1.71235E+09,Kachua,500'],
+  ])(
+    'rejects a %s that lost digits to scientific notation',
+    async (column, cells) => {
+      const { stderrLines } = await runDry(
+        'listings',
+        `${header}doctor,Dr. Rahman,${cells},`,
+      );
+
+      expect(stderrLines[0]).toMatch(
+        new RegExp(`column ${column}: .* is in scientific notation`),
+      );
+    },
+  );
+
   it('knows the categories of the --categories file', async () => {
     const { stdout } = await runDry(
       'listings',

@@ -5,7 +5,7 @@ import type { Listing } from '../../../src/domain/listings/listing';
 import type { Stop } from '../../../src/domain/schedules/schedule';
 import { addDays, getDhakaDate } from '../../../src/domain/time/dhakaTime';
 import { requestTicketAs } from '../../fixtures/bookings';
-import { saveReferenceRecords } from '../../fixtures/directory';
+import { createListing, saveReferenceRecords } from '../../fixtures/directory';
 import { readRecord, readRecords, writeRecord } from '../../fixtures/documents';
 import { readPublishedIds } from '../../fixtures/listingIndex';
 import { createDeparture } from '../../fixtures/schedules';
@@ -80,6 +80,33 @@ describe('listings', () => {
 
     expect(await readRecords('listings')).toMatchObject([
       { id, address: 'New Road' },
+    ]);
+  });
+
+  it.each([null, 'provider'])(
+    'adds no duplicate of a listing that was entered in the app with ownerId %s',
+    async ownerId => {
+      await createListing({
+        id: 'typed',
+        ownerId,
+        title: 'Meghna Pharmacy',
+        phone: '01000000201',
+      });
+
+      await importListings(RESPELLED_ROW);
+
+      expect(await readRecords('listings')).toMatchObject([{ id: 'typed' }]);
+    },
+  );
+
+  it('keeps a phone that a moderator corrected after an earlier import', async () => {
+    const { id } = await importFirstListing();
+    await writeRecord(`listings/${id}`, { phone: '01000000202' });
+
+    await importListings(RESPELLED_ROW);
+
+    expect(await readRecords('listings')).toMatchObject([
+      { phone: '01000000202' },
     ]);
   });
 
