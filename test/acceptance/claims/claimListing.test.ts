@@ -30,6 +30,19 @@ it('lets a guest sign in and then claim a listing with the code sent to its phon
   ).toBeOnTheScreen();
 });
 
+it('sends one code when its request is retried after a lost response', async () => {
+  const user = await createTestUser();
+  const app = await renderApp({ link: 'listings/shop/claim', user });
+  app.dropNextCallableResponse();
+  await app.press('Send code');
+  await app.findByText('Check your connection and try again.');
+
+  await app.press('Send code');
+
+  await app.findByText('Enter the code');
+  expect(inbox.getTexts(listingPhone)).toHaveLength(1);
+});
+
 it('completes a claim on a retry after a lost response', async () => {
   const user = await createTestUser();
   const app = await renderApp({ link: 'listings/shop/claim', user });

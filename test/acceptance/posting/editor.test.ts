@@ -173,6 +173,21 @@ it('creates one listing when a submission is retried after a lost response', asy
   ]);
 });
 
+it('saves one draft with the input when a lost response is retried', async () => {
+  const app = await renderApp({ user, link });
+  await app.fill('Title', 'Meghna Pharmacy');
+  app.dropNextCallableResponse();
+  await app.press('Save draft');
+  await app.findByText('Check your connection and try again.');
+
+  await app.press('Save draft');
+
+  await app.findByText('Draft');
+  expect(await readRecords('listings')).toMatchObject([
+    { draftValues: { title: 'Meghna Pharmacy' } },
+  ]);
+});
+
 it('signs a guest in on submit and keeps the input', async () => {
   const app = await renderApp({ link });
   await app.fill('Title', 'Meghna Pharmacy');
