@@ -31,5 +31,7 @@ export interface Scene {
    * `unreachable` fails, and `stalled` never answers, every request of a first launch.
    */
   network?: 'offline' | 'unreachable' | 'stalled';
+  /** `act` ends with a progress indicator on screen, which the runner does not wait for. */
+  endsInProgress?: boolean;
   act?(context: SceneContext): Promise<unknown>;
 }

@@ -113,7 +113,9 @@ async function playScene(
     if (network === 'offline') {
       await context.setOffline(true);
     }
-    await waitForScreen();
+    if (!scene.endsInProgress) {
+      await waitForScreen();
+    }
   }
 }
 
