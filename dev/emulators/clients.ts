@@ -1,5 +1,9 @@
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getDocFromServer,
+} from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '../../src/domain/callables/contract';
 import {
@@ -32,4 +36,17 @@ export function createEmulatorClients({
     ...clients,
     functionsOrigin: `http://${host}:${ports.functions}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`,
   };
+}
+
+/**
+ * Resolves once the emulator has received every earlier unsubscribe. Call it before
+ * `deleteApp`: the emulator keeps a closed connection's listeners and reruns each on
+ * every write to its collection. The rules refuse this read, so it leaves no listener.
+ */
+export async function flushUnsubscribes({
+  firestore,
+}: FirebaseClients): Promise<void> {
+  await Promise.allSettled([
+    getDocFromServer(doc(firestore, 'unreadable/document')),
+  ]);
 }

@@ -11,7 +11,7 @@ import type {
   KeyValueStorage,
   PlatformAdapters,
 } from '../../src/platform/types';
-import { createEmulatorClients } from '../emulators/clients';
+import { createEmulatorClients, flushUnsubscribes } from '../emulators/clients';
 import { getPorts } from '../emulators/settings';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
 import { createFakeDevice, setConnected } from '../fakes/fakeDevice';
@@ -65,7 +65,7 @@ async function startApp(setup?: PreviewSetup): Promise<() => void> {
   root.render(<App adapters={adapters} clients={clients} />);
   return () => {
     root.unmount();
-    void deleteApp(clients.app);
+    void flushUnsubscribes(clients).then(() => deleteApp(clients.app));
   };
 }
 

@@ -42,6 +42,7 @@ export async function startNetworkProxy(targetPort: number) {
 
   return {
     port: (server.address() as AddressInfo).port,
+    isConnected: () => isConnected,
     setConnected,
     dropNextResponse() {
       shouldDropResponse = true;

@@ -8,7 +8,10 @@ import {
 import { NavigationIndependentTree } from '@react-navigation/native';
 import { View } from 'react-native';
 import { App } from '../../App';
-import { createEmulatorClients } from '../../dev/emulators/clients';
+import {
+  createEmulatorClients,
+  flushUnsubscribes,
+} from '../../dev/emulators/clients';
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import {
   createFakeDevice,
@@ -84,6 +87,9 @@ async function createInstance(device: FakeDevice, options: LaunchOptions) {
     authPersistence: getReactNativePersistence(adapters.secureStorage),
   });
   pendingCleanups.push(async () => {
+    if (firestoreProxy.isConnected()) {
+      await flushUnsubscribes(clients);
+    }
     await deleteApp(clients.app);
     proxies.forEach(proxy => proxy.stop());
   });
