@@ -1,7 +1,6 @@
 /** `npm run test:jest`: runs Jest with the given arguments against new emulators. */
 import { ports } from '../dev/emulators/environment';
 import { launchEmulators } from '../dev/emulators/launch';
-import { startPreviewServer } from '../dev/preview/server';
 import { runCommand } from '../dev/processes/lifecycle';
 import { assertPortsFree } from '../dev/processes/prerequisites';
 import { runProcess } from '../dev/processes/runProcess';
@@ -13,7 +12,9 @@ runCommand(async () => {
     preview: ports.preview,
     smsGateway: ports.smsGateway,
   });
-  await Promise.all([launchEmulators(), startPreviewServer()]);
-  // The preview build has set NODE_ENV to production in this process.
-  return runProcess('jest', process.argv.slice(2), { NODE_ENV: 'test' });
+  await launchEmulators();
+  return runProcess('jest', process.argv.slice(2), {
+    // React's development build allocates quickly, and the default of 16 MB is collected too often.
+    NODE_OPTIONS: '--max-semi-space-size=64',
+  });
 });

@@ -1,3 +1,5 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import type { Browser } from 'playwright-core';
 import { resetEmulators } from '../../dev/emulators/reset';
 import { loadSampleDistrict } from '../../dev/sample';
@@ -11,11 +13,17 @@ import {
 import { startSmsGateway, type SmsGateway } from '../../dev/smsGateway';
 import { db } from '../../functions/src/core/admin';
 
+let previewProcess: ChildProcess;
 let browser: Browser;
 let smsGateway: SmsGateway;
 let runner: SceneRunner;
 
 beforeAll(async () => {
+  previewProcess = fork(require.resolve('./previewProcess'), {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, NODE_ENV: 'production' },
+  });
+  await once(previewProcess, 'message');
   await resetEmulators();
   smsGateway = await startSmsGateway();
   await loadSampleDistrict();
@@ -27,9 +35,10 @@ beforeAll(async () => {
   });
 });
 
-afterAll(() =>
-  Promise.all([browser.close(), smsGateway.stop(), db.terminate()]),
-);
+afterAll(() => {
+  previewProcess.kill();
+  return Promise.all([browser.close(), smsGateway.stop(), db.terminate()]);
+});
 
 it.each(loadScenes())(
   'opens $name without errors or accessibility violations',
