@@ -3,10 +3,14 @@ const nativeConfig = require('./test/native/jest.config');
 // Far from Asia/Dhaka, so that any use of the device's time zone fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
+/** Each lookup of a global crosses Jest's sandbox boundary, unless the global is injected. */
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object', 'String', 'Symbol'];
+
 function createNodeProject(name, options = {}) {
   return {
     displayName: name,
     testEnvironment: 'node',
+    sandboxInjectedGlobals,
     roots: [`<rootDir>/test/${name}`],
     testMatch: ['**/*.test.ts'],
     transform: { '\\.ts$': '<rootDir>/test/jest/esbuildTransformer.js' },
@@ -24,6 +28,7 @@ const acceptanceProject = {
   roots: ['<rootDir>/test/acceptance'],
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/jest/acceptanceEnvironment.js',
+  sandboxInjectedGlobals,
   resolver: '<rootDir>/test/jest/acceptanceResolver.js',
   transform: {
     '/test/fixtures/.+\\.ts$': '<rootDir>/test/jest/fixtureTransformer.js',

@@ -1,3 +1,4 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import XMLHttpRequest from 'xhr2';
@@ -31,6 +32,9 @@ for (const name of [
 ]) {
   Reflect.deleteProperty(Intl, name);
 }
+
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 8;
 
 configure({ asyncUtilTimeout: 30_000 });
 setLogLevel('silent');
