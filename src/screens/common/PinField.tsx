@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field, type FieldProps } from '../../components/form/Field';
 import { IconText } from '../../components/IconText';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { IconPin, PIN_SIZE } from '../../components/MapPins';
 import { Notice } from '../../components/Notice';
 import { colors, radii } from '../../config/theme';
@@ -57,13 +57,41 @@ function usePositionRequest(onLocated: (position: Coordinates) => void) {
   });
 }
 
+function PinStatus({
+  pin,
+  hasMap,
+}: {
+  pin: Coordinates | null;
+  hasMap: boolean;
+}) {
+  const { t, formatDigits } = useFormatter();
+  if (!pin) {
+    return (
+      <IconText
+        icon="location-outline"
+        text={t(hasMap ? 'posting.pin.tapMap' : 'posting.pin.noMap')}
+      />
+    );
+  }
+  const coordinates = formatDigits(
+    `${pin.lat.toFixed(4)}, ${pin.lng.toFixed(4)}`,
+  );
+  return (
+    <IconText
+      icon="checkmark-circle"
+      color="success"
+      text={t('posting.pin.isSet', { coordinates })}
+    />
+  );
+}
+
 /** Sets the form's `lat` and `lng`, which are both numbers or both null. */
 export function PinField<Values extends FieldValues, Output>({
   control,
   areaId,
   ...fieldProps
 }: PinFieldProps<Values, Output>) {
-  const { t, formatDigits } = useFormatter();
+  const { t } = useFormatter();
   const { MapView, location } = usePlatformAdapters();
   const lat = useController({ control, name: 'lat' as FieldPath<Values> });
   const lng = useController({ control, name: 'lng' as FieldPath<Values> });
@@ -107,40 +135,19 @@ export function PinField<Values extends FieldValues, Output>({
   };
 
   return (
-    <Field {...fieldProps} error={error}>
-      {MapView && (
-        <MapView
-          isInteractive
-          region={region}
-          markers={marker ? [marker] : []}
-          onPress={setPin}
-          style={[styles.map, !!error && styles.invalidMap]}
-        />
-      )}
-      {pin ? (
-        <IconText
-          icon="checkmark-circle"
-          color="success"
-          text={t('posting.pin.isSet', {
-            coordinates: formatDigits(
-              `${pin.lat.toFixed(4)}, ${pin.lng.toFixed(4)}`,
-            ),
-          })}
-        />
-      ) : (
-        <IconText
-          icon="location-outline"
-          text={t(MapView ? 'posting.pin.tapMap' : 'posting.pin.noMap')}
-        />
-      )}
-      <Button
-        label={t('common.location.useDevice')}
-        icon="locate"
-        variant="secondary"
-        isCompact
-        isLoading={positionRequest.isPending}
-        onPress={positionRequest.mutate}
-      />
+    <Column gap="sm">
+      <Field {...fieldProps} error={error}>
+        {MapView && (
+          <MapView
+            isInteractive
+            region={region}
+            markers={marker ? [marker] : []}
+            onPress={setPin}
+            style={[styles.map, !!error && styles.invalidMap]}
+          />
+        )}
+        {!error && <PinStatus pin={pin} hasMap={!!MapView} />}
+      </Field>
       {positionRequest.data && (
         <Notice
           message={t(`posting.pin.${positionRequest.data}`)}
@@ -154,6 +161,14 @@ export function PinField<Values extends FieldValues, Output>({
           }
         />
       )}
+      <Button
+        label={t('common.location.useDevice')}
+        icon="locate"
+        variant="secondary"
+        isCompact
+        isLoading={positionRequest.isPending}
+        onPress={positionRequest.mutate}
+      />
       <Row wrap justify="space-between">
         <Button
           label={t('posting.pin.enterCoordinates')}
@@ -176,7 +191,7 @@ export function PinField<Values extends FieldValues, Output>({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Field>
+    </Column>
   );
 }
 
