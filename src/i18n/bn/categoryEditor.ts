@@ -46,7 +46,7 @@ export const categoryEditor: typeof english = {
     'medical-bag': 'ফার্স্ট এইড',
     pill: 'ওষুধ',
     'test-tube': 'টেস্ট টিউব',
-    'heart-pulse': 'হৃদপিণ্ড',
+    'heart-pulse': 'হৃৎপিণ্ড',
     tooth: 'দাঁত',
     eye: 'চোখ',
     'baby-face': 'শিশু',

@@ -66,6 +66,7 @@ export const content: typeof english = {
     phoneHint: 'মোবাইল, কোডসহ টেলিফোন বা হটলাইন নম্বর।',
     needsConfirmation: 'যাচাই দরকার',
     allConfirmed: 'যাচাই করার মতো কোনো নম্বর নেই',
+    allConfirmedHint: 'যাচাইয়ের এক বছর পর প্রতিটি নম্বর আবার এখানে দেখাবে।',
     neverConfirmed: 'কখনো যাচাই হয়নি',
     confirmedOn: 'যাচাই: {{date}}',
     confirmToday: 'আজ নম্বরটি যাচাই করেছি',

@@ -4,7 +4,7 @@ import { moderationHistory } from './moderationHistory';
 
 export const moderation: typeof english = {
   title: 'মডারেশন',
-  offline: 'সিদ্ধান্ত দিতে ইন্টারনেট লাগবে।',
+  offline: 'সিদ্ধান্ত দিতে সংযোগ লাগবে।',
   districtInformation: 'জেলার তথ্য',
   unclaimedListings: 'মালিকবিহীন পোস্ট',
   pastDecisions: 'আগের সিদ্ধান্ত',
@@ -17,7 +17,7 @@ export const moderation: typeof english = {
     categories: 'বিভাগ',
     departures: 'সময়সূচি',
     stops: 'স্টেশন, স্ট্যান্ড ও ঘাট',
-    emergencyContacts: 'জরুরি ও প্রশাসনের নম্বর',
+    emergencyContacts: 'জরুরি নম্বর',
     places: 'দর্শনীয় স্থান',
     events: 'অনুষ্ঠান',
     guides: 'গাইড',
@@ -29,7 +29,7 @@ export const moderation: typeof english = {
   editor: {
     empty: 'এখানে এখনো কিছু নেই',
     emptyHint: 'যা যোগ করবেন, কয়েক সেকেন্ডেই সবার ফোনে দেখা যাবে।',
-    offline: 'সেভ করতে ইন্টারনেট লাগবে।',
+    offline: 'সেভ করতে সংযোগ লাগবে।',
     deleteTitle: 'সবার জন্য মুছে ফেলবেন?',
     deleteMessage: 'এটি সবার ফোন থেকে চলে যাবে। আর ফেরানো যাবে না।',
     confirmDelete: 'হ্যাঁ, মুছুন',
@@ -41,7 +41,7 @@ export const moderation: typeof english = {
       'আপনার অভিযোগ মডারেটর দেখবেন। কে অভিযোগ করেছেন, পোস্টের মালিক তা জানবেন না।',
     submit: 'অভিযোগ পাঠান',
     done: 'ধন্যবাদ। মডারেটর বিষয়টি দেখবেন।',
-    offline: 'অভিযোগ পাঠাতে ইন্টারনেট লাগবে।',
+    offline: 'অভিযোগ পাঠাতে সংযোগ লাগবে।',
     presets: [
       'ফোন নম্বর ভুল',
       'বন্ধ হয়ে গেছে বা এখন আর নেই',
@@ -85,6 +85,7 @@ export const moderation: typeof english = {
     unconfirmedPhone: 'নম্বর যাচাই করা হয়নি',
     ownerInactive: 'এই অ্যাকাউন্ট স্থগিত, অথবা মুছে ফেলা হচ্ছে।',
     withdrawn: 'পোস্টটি তুলে নেওয়া বা মুছে ফেলা হয়েছে',
+    withdrawnHint: 'আবার জমা পড়লে অপেক্ষায় থাকা পোস্টের তালিকায় দেখাবে।',
   },
   changes: {
     title: 'শেষ অনুমোদনের পর যা বদলেছে',
@@ -107,7 +108,7 @@ export const moderation: typeof english = {
       done: 'পোস্ট অনুমোদন করা হয়েছে',
     },
     restoreListing: {
-      action: 'আবার চালু করুন',
+      action: 'চালু করুন',
       done: 'পোস্ট আবার চালু হয়েছে',
     },
     dismissReports: {

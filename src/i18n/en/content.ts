@@ -66,6 +66,7 @@ export const content = {
     phoneHint: 'A mobile, a landline with its area code, or a short code.',
     needsConfirmation: 'Needs checking',
     allConfirmed: 'No number needs checking',
+    allConfirmedHint: 'Each number returns here a year after it was checked.',
     neverConfirmed: 'Never confirmed',
     confirmedOn: 'Confirmed on {{date}}',
     confirmToday: 'I checked this number today',

@@ -85,6 +85,8 @@ export const moderation = {
     unconfirmedPhone: 'No confirmed phone',
     ownerInactive: 'This account is suspended or being deleted.',
     withdrawn: 'This listing was withdrawn or deleted',
+    withdrawnHint:
+      'If it is submitted again, it returns to the pending listings.',
   },
   changes: {
     title: 'Changed since the last approval',

@@ -51,7 +51,7 @@ export const posting = {
       photos: 'Next: photos',
       summary: 'Next: check',
     },
-    searchCategories: 'Pharmacy, land, electrician…',
+    searchCategories: 'Pharmacy, land…',
     doctorTitle: 'Dr. {{name}}',
     allCategories: 'All categories',
     otherCategory: 'Other',
@@ -82,7 +82,7 @@ export const posting = {
     years: 'years',
     photos: 'Photos',
     photosHint: 'Up to {{max}} photos. The cover is shown in lists.',
-    addressExample: 'Road, market or village',
+    addressExample: 'Road or village',
     pin: 'Map pin',
   },
   attributeExamples: {
@@ -185,7 +185,7 @@ export const posting = {
   unclaimed: {
     title: 'Unclaimed listings',
     add: 'Add a listing',
-    searchPlaceholder: 'Name or phone number',
+    searchPlaceholder: 'Name or phone',
     empty: 'No unclaimed listings',
     emptyHint:
       'Listings that moderators add or import stay here until their owners claim them.',

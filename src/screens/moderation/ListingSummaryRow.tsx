@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { SummaryRow } from '../../components/SummaryRow';
 import type { Listing } from '../../domain/listings/listing';
 import { getCategoryAppearance, useCategory } from '../../hooks/useDirectory';
@@ -9,12 +10,14 @@ import { StateBadges } from './StateBadges';
 
 interface ListingSummaryRowProps {
   listing: Listing;
+  trailing?: ReactNode;
   onPress?(): void;
 }
 
 /** A listing's title, category, area, age and moderation state. */
 export function ListingSummaryRow({
   listing,
+  trailing,
   onPress,
 }: ListingSummaryRowProps) {
   const { formatName, formatArea, formatTimeAgo } = useFormatter();
@@ -37,6 +40,7 @@ export function ListingSummaryRow({
         formatArea(listing.area),
         formatTimeAgo(changedAt, now),
       )}
+      trailing={trailing}
       hasChevron={!!onPress}
       onPress={onPress}
     >

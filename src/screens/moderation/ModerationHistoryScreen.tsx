@@ -1,5 +1,6 @@
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DetailText } from '../../components/DetailText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile, type IconAppearance } from '../../components/IconTile';
 import { SummaryRow } from '../../components/SummaryRow';
@@ -52,14 +53,14 @@ function HistoryCard({ entry }: { entry: HistoryEntry }) {
             {entry.targetName}
           </AppText>
         )}
-        <AppText variant="caption" color="textCaption">
+        <DetailText variant="caption" color="textCaption">
           {joinDetails(
             entry.moderatorName
               ? t('moderation.history.moderator', { name: entry.moderatorName })
               : t('moderation.history.deletedModerator'),
             formatDateTime(entry.createdAt, now),
           )}
-        </AppText>
+        </DetailText>
       </SummaryRow>
     </Card>
   );

@@ -21,24 +21,26 @@ import { describeConfirmation } from './describeConfirmation';
 
 function ContactForm({ target }: { target: EditTarget<'emergencyContacts'> }) {
   const formatter = useFormatter();
-  const { t } = formatter;
+  const { t, formatPhone } = formatter;
   const { clock } = usePlatformAdapters();
   const { id, record } = target;
   const form = useSchemaForm(
     emergencyContactSchema.transform(contact =>
       clearOutdatedConfirmation(contact, record),
     ),
-    record ?? {
-      id,
-      type: undefined,
-      name: '',
-      nameEn: '',
-      phone: '',
-      area: null,
-      lat: null,
-      lng: null,
-      confirmedAt: null,
-    },
+    record
+      ? { ...record, phone: formatPhone(record.phone) }
+      : {
+          id,
+          type: undefined,
+          name: '',
+          nameEn: '',
+          phone: '',
+          area: null,
+          lat: null,
+          lng: null,
+          confirmedAt: null,
+        },
   );
   const { control } = form;
   const confirmedAt = useController({ control, name: 'confirmedAt' });

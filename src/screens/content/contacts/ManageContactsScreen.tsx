@@ -81,6 +81,7 @@ export function ManageContactsScreen({
             icon="checkmark-done"
             tone="green"
             title={t('content.contacts.allConfirmed')}
+            message={t('content.contacts.allConfirmedHint')}
           />
         ) : undefined
       }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ChipRow } from '../../../components/Chip';
 import { IconText } from '../../../components/IconText';
@@ -11,9 +11,15 @@ import { useReferenceData } from '../../../hooks/useDirectory';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
+/** At the default text size. */
+const CARD_WIDTH = 164;
+const MAX_CARD_SCALE = 1.5;
+
 export function CategoryGuides({ category }: { category: Category }) {
   const { t, formatName } = useFormatter();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const width = CARD_WIDTH * Math.min(fontScale, MAX_CARD_SCALE);
   const allGuides = useReferenceData('guides').data ?? [];
   const categories = useReferenceData('categories').data ?? [];
   const guides = getCategoryGuides(allGuides, categories, category);
@@ -28,7 +34,7 @@ export function CategoryGuides({ category }: { category: Category }) {
           <Touchable
             key={guide.id}
             onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
-            style={styles.card}
+            style={[styles.card, { width }]}
           >
             <AppText variant="label">{formatName(guide)}</AppText>
             <IconText
@@ -48,7 +54,6 @@ export function CategoryGuides({ category }: { category: Category }) {
 
 const styles = StyleSheet.create({
   card: {
-    width: 164,
     justifyContent: 'space-between',
     gap: spacing.xs,
     padding: spacing.md,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Layout';
@@ -20,7 +20,7 @@ function GuideStep({ position, text }: { position: number; text: string }) {
   return (
     <Row gap="md" align="flex-start">
       <View style={styles.position}>
-        <AppText variant="label" allowFontScaling={false}>
+        <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {formatDigits(position)}
         </AppText>
       </View>

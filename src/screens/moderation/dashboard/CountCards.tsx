@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import type { Action } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile, type IconAppearance } from '../../../components/IconTile';
@@ -26,7 +26,11 @@ function CountCard({ icon, tone, label, count, onPress }: CountCardProps) {
               : `${MAX_COUNTED_DOCUMENTS - 1}+`,
           )}
         </AppText>
-        <AppText variant="caption" color="textCaption">
+        <AppText
+          variant="caption"
+          color="textCaption"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {label}
         </AppText>
       </Card>

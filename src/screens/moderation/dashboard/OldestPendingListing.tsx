@@ -36,7 +36,7 @@ export function OldestPendingListing({
   const isFlagged =
     reportedListingIds.has(listingId) || getModerationHold(listing) !== null;
   return (
-    <Column>
+    <Column gap="sm">
       <SectionHeader
         title={t('moderation.pending.oldest')}
         action={{

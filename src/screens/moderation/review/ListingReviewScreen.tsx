@@ -5,7 +5,6 @@ import { getAvailableDecisions } from '../../../domain/moderation/decisions';
 import { useCallableQuery } from '../../../hooks/useCallable';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { ScreenProps } from '../../../navigation/types';
-import { CallButton } from '../../common/CallButton';
 import { useIsModerator } from '../../editors/ModeratorGate';
 import { ModeratorScreen } from '../ModeratorScreen';
 import { DecisionButtons } from './DecisionButtons';
@@ -34,9 +33,6 @@ export function ListingReviewScreen({
     <ModeratorScreen
       title={t('moderation.review.title')}
       background="card"
-      headerAction={
-        listing && <CallButton name={listing.title} phone={listing.phone} />
-      }
       footer={
         canDecide && (
           <DecisionButtons

@@ -7,6 +7,7 @@ import { TextSection } from '../../../components/TextSection';
 import type { Listing } from '../../../domain/listings/listing';
 import type { ListingReview } from '../../../domain/moderation/contracts';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { CallButton } from '../../common/CallButton';
 import { ListingBody } from '../../common/ListingBody';
 import { formatAmounts } from '../../common/listingText';
 import { ListingReviewCard } from '../ListingReviewCard';
@@ -47,12 +48,16 @@ export function ReviewContent({
   return (
     <>
       {listing ? (
-        <ListingSummaryRow listing={listing} />
+        <ListingSummaryRow
+          listing={listing}
+          trailing={<CallButton name={listing.title} phone={listing.phone} />}
+        />
       ) : (
         <EmptyState
           icon="eye-off"
           tone="neutral"
           title={t('moderation.review.withdrawn')}
+          message={t('moderation.review.withdrawnHint')}
         />
       )}
       {isPhoneShared && (

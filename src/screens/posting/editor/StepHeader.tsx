@@ -39,7 +39,7 @@ export function StepHeader({ step }: { step: Step }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   segment: {
     flex: 1,
     height: 4,

@@ -82,7 +82,8 @@ export function usePrefill({ listing, categoryId, isUnclaimed }: EditorTarget) {
 
   function getInitialValues(): ListingFormValues {
     if (listing) {
-      return getEditableValues(listing, formatNumber);
+      const storedValues = getEditableValues(listing, formatNumber);
+      return { ...storedValues, phone: formatPhone(storedValues.phone) };
     }
     const values = createBlankValues(
       owner?.area ?? currentAreaId ?? HEADQUARTERS_AREA_ID,
