@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../src/domain/time/dhakaTime';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -19,6 +20,12 @@ export const scenes: Scene[] = [
     network: 'offline',
   },
   { name: 'events', path: 'events' },
+  {
+    name: 'events-empty',
+    path: 'events',
+    device: { clockOffsetMs: 365 * DAY_MS },
+    act: ({ press, t }) => press(t('content.events.thisWeek'), 'checkbox'),
+  },
   { name: 'event', path: 'events/event-boat-race' },
   { name: 'event-ended', path: 'events/event-pitha-fair' },
   {
@@ -32,6 +39,14 @@ export const scenes: Scene[] = [
   { name: 'guide', path: 'guides/e-tin' },
   { name: 'administration', path: 'administration' },
   { name: 'manage-contacts', path: 'moderation/contacts', login: 'moderator' },
+  {
+    name: 'manage-contacts-confirmed',
+    path: 'moderation/contacts',
+    login: 'moderator',
+    device: { clockOffsetMs: -365 * DAY_MS },
+    act: ({ press, t }) =>
+      press(t('content.contacts.needsConfirmation'), 'radio'),
+  },
   { name: 'manage-places', path: 'moderation/places', login: 'moderator' },
   { name: 'manage-events', path: 'moderation/events', login: 'moderator' },
   { name: 'manage-guides', path: 'moderation/guides', login: 'moderator' },

@@ -1,7 +1,22 @@
-import type { Scene } from '../scene';
+import type { Scene, SceneContext } from '../scene';
 
 const REPORT_PATH = 'listings/hotel-river-view/report';
 const EDITOR_PATH = 'moderation/categories/edit';
+
+/** Opens the dashboard with listeners whose `status` filters match no document. */
+async function openEmptyDashboard({ page, press, t }: SceneContext) {
+  await page.route('**/Listen/channel*', route =>
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replace(/%22(pending|open)%22/g, '%22none%22'),
+    }),
+  );
+  await press(t('common.back'));
+  await press(t('tabs.Profile'), 'tab');
+  await press(t('moderation.title'));
+}
 
 const moderatorScenes: Scene[] = [
   { name: 'dashboard', path: 'moderation' },
@@ -9,6 +24,11 @@ const moderatorScenes: Scene[] = [
     name: 'dashboard-end',
     path: 'moderation',
     act: ({ scrollToEnd }) => scrollToEnd(),
+  },
+  {
+    name: 'dashboard-empty',
+    path: 'moderation/history',
+    act: openEmptyDashboard,
   },
   { name: 'offline', path: 'moderation', network: 'offline' },
   { name: 'loading', path: 'moderation', network: 'stalled' },
@@ -59,6 +79,14 @@ const moderatorScenes: Scene[] = [
     },
   },
   { name: 'reported-listings', path: 'moderation/reports' },
+  {
+    name: 'reports-empty',
+    path: 'moderation/history',
+    async act(context) {
+      await openEmptyDashboard(context);
+      await context.press(context.t('moderation.counts.reported'));
+    },
+  },
   { name: 'reported-people', path: 'moderation/reports?tab=people' },
   {
     name: 'suspend',
@@ -95,9 +123,4 @@ export const scenes: Scene[] = [
   { name: 'signed-out', path: 'moderation' },
   { name: 'refused', path: 'moderation', login: 'resident' },
   { name: 'report-listing', path: REPORT_PATH },
-  {
-    name: 'report-listing-offline',
-    path: REPORT_PATH,
-    network: 'offline',
-  },
 ];

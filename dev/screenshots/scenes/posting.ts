@@ -4,6 +4,9 @@ import type { Scene, SceneContext } from '../scene';
 
 const login = 'provider';
 const PENDING_LISTING_PATH = 'post/provider-pending-apartment';
+const PICKED_PHOTO = {
+  uri: `data:image/svg+xml;base64,${btoa('<svg xmlns="http://www.w3.org/2000/svg" width="90" height="90"><path d="M0 0h90v90H0z" fill="skyblue"/><path d="M0 60h90v30H0z" fill="seagreen"/></svg>')}`,
+};
 
 const CATEGORY_IDS_BY_KIND = {
   place: 'pharmacy',
@@ -87,6 +90,27 @@ export const scenes: Scene[] = [
     act: openPhotoStep,
   },
   {
+    name: 'photos-uploading',
+    device: {
+      pickedPhotos: [
+        { status: 'picked', photos: [PICKED_PHOTO, PICKED_PHOTO] },
+      ],
+    },
+    path: 'post/provider-draft-land',
+    login,
+    endsInProgress: true,
+    async act(context) {
+      const { page, press, t } = context;
+      // A handler that neither continues nor aborts leaves the request pending.
+      await page.route('**/photoApi', () => {});
+      await openPhotoStep(context);
+      await Promise.all([
+        page.waitForRequest('**/photoApi'),
+        press(t('posting.photos.gallery')),
+      ]);
+    },
+  },
+  {
     name: 'photos-failed',
     device: {
       pickedPhotos: [
@@ -132,6 +156,18 @@ export const scenes: Scene[] = [
     path: PENDING_LISTING_PATH,
     login,
     act: openSummaryStep,
+  },
+  {
+    name: 'summary-failed',
+    path: PENDING_LISTING_PATH,
+    login,
+    async act(context) {
+      const { page, press, t } = context;
+      await page.route('**/api', route => route.abort());
+      await openSummaryStep(context);
+      await press(t('posting.editor.submit'));
+      await page.getByText(t('errors.common.network')).waitFor();
+    },
   },
   {
     name: 'summary-offline',
