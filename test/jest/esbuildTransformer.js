@@ -1,10 +1,14 @@
+const { extname } = require('node:path');
 const { transformSync } = require('esbuild');
 
-/** Compiles server-side tests with the compiler that builds the functions. */
+const LOADERS = { '.ts': 'ts', '.tsx': 'tsx', '.js': 'jsx', '.mjs': 'js' };
+
+/** Much faster than Babel, but it neither strips Flow types nor hoists `jest.mock`. */
 module.exports = {
   process(source, sourcefile) {
     return transformSync(source, {
-      loader: 'ts',
+      loader: LOADERS[extname(sourcefile)],
+      jsx: 'automatic',
       format: 'cjs',
       target: 'node20',
       supported: { 'dynamic-import': false },

@@ -2,6 +2,8 @@ const { resolve } = require('node:path');
 
 const rootDir = resolve(__dirname, '../..');
 
+const ESBUILD_TRANSFORMER = '<rootDir>/test/jest/esbuildTransformer.js';
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -25,7 +27,12 @@ function createProject(platform, otherPlatform) {
       `\\.${otherPlatform}\\.test\\.`,
     ],
     setupFiles: ['<rootDir>/test/native/support/mockLibraries.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    // Babel, from the preset, compiles the rest. The acceptance tests run the app through Babel.
+    transform: {
+      '/node_modules/(@?firebase|@react-navigation|@shopify)/.+\\.m?js$':
+        ESBUILD_TRANSFORMER,
+      '/src/(screens|domain|i18n)/.+\\.tsx?$': ESBUILD_TRANSFORMER,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
@@ -39,7 +46,7 @@ const buildProject = {
   displayName: 'native-projects',
   rootDir,
   roots: ['<rootDir>/test/native/projects'],
-  transform: { '\\.ts$': '<rootDir>/test/jest/esbuildTransformer.js' },
+  transform: { '\\.ts$': ESBUILD_TRANSFORMER },
 };
 
 module.exports = {
