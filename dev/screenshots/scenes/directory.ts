@@ -1,8 +1,25 @@
+import { STARTER_CATEGORIES } from '../../../src/domain/categories/starterCategories';
 import type { Scene } from '../scene';
+
+function createCacheEntry(payload: unknown): string {
+  const header = { formatVersion: 1, version: 0, cachedAt: Date.now() };
+  return `${JSON.stringify(header)}\n${JSON.stringify(payload)}`;
+}
+
+/** A district that has its categories and nothing else. The stalled network keeps the sample data out. */
+const EMPTY_DISTRICT: Partial<Scene> = {
+  network: 'stalled',
+  storageItems: {
+    'cache:categories': createCacheEntry(['all']),
+    'cache:categories:all': createCacheEntry(STARTER_CATEGORIES),
+    'cache:emergencyContacts': createCacheEntry([]),
+    'cache:listingIndex': createCacheEntry([]),
+  },
+};
 
 export const scenes: Scene[] = [
   { name: 'home', path: '' },
-  { name: 'home-offline', path: '', network: 'offline' },
+  { name: 'home-events', path: '', act: ({ scrollToEnd }) => scrollToEnd() },
   { name: 'home-first-launch-offline', path: '', network: 'unreachable' },
   {
     name: 'home-area-picker',
@@ -24,6 +41,7 @@ export const scenes: Scene[] = [
   { name: 'category', path: 'categories/doctor' },
   { name: 'category-property', path: 'categories/property' },
   { name: 'category-jobs', path: 'categories/work' },
+  { ...EMPTY_DISTRICT, name: 'category-empty', path: 'categories/doctor' },
   { name: 'category-loading', path: 'categories/doctor', network: 'stalled' },
   { name: 'category-error', path: 'categories/doctor', network: 'unreachable' },
   {
@@ -60,12 +78,12 @@ export const scenes: Scene[] = [
   },
   { name: 'listing-doctor', path: 'listings/doctor-nusrat-jahan' },
   {
-    name: 'listing-address',
-    path: 'listings/doctor-nusrat-jahan',
+    name: 'listing-unclaimed',
+    path: 'listings/pharmacy-unclaimed',
     act: ({ scrollToEnd }) => scrollToEnd(),
   },
   { name: 'listing-hotel', path: 'listings/hotel-river-view' },
-  { name: 'listing-land', path: 'listings/land-baburhat' },
+  { name: 'listing-job', path: 'listings/job-sales-representative' },
   { name: 'listing-unavailable', path: 'listings/deleted' },
   {
     name: 'listing-offline',
@@ -92,6 +110,12 @@ export const scenes: Scene[] = [
     name: 'emergency-ambulance',
     path: 'emergency',
     act: ({ press, t }) => press(t('emergency.types.ambulance'), 'radio'),
+  },
+  {
+    ...EMPTY_DISTRICT,
+    name: 'emergency-empty-filter',
+    path: 'emergency',
+    act: ({ press, t }) => press(t('emergency.types.police'), 'radio'),
   },
   {
     name: 'emergency-no-dialer',

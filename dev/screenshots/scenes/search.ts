@@ -45,7 +45,6 @@ export const scenes: Scene[] = [
         .last()
         .click(),
   },
-  { ...createQueryScene('offline', 'pharmacy'), network: 'offline' },
   { ...createQueryScene('loading', 'pharmacy'), network: 'stalled' },
   { ...createQueryScene('error', 'fire'), network: 'unreachable' },
 ];
