@@ -4,6 +4,11 @@ import { colors, radii, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { InlineIcon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import {
+  CenterItemContext,
+  useCenteredItem,
+  useCenteringScroll,
+} from './useCenteringScroll';
 
 const ROLES = {
   choice: 'radio',
@@ -33,6 +38,7 @@ export function Chip({
   const role = ROLES[type];
   const selectedColor = type === 'choice' ? 'text' : 'link';
   const color = isSelected ? selectedColor : 'textSecondary';
+  const onLayout = useCenteredItem(isSelected && type === 'choice');
   return (
     <Touchable
       role={role}
@@ -40,6 +46,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.touchTarget}
     >
       <View
@@ -71,17 +78,19 @@ interface ChipRowProps {
   children: ReactNode;
 }
 
-/** A horizontally scrolling row of chips that spans the screen's width. */
+/** A horizontally scrolling row of chips that spans the screen's width and centres the chosen one. */
 export function ChipRow({ isInsideGutters, children }: ChipRowProps) {
+  const { scrollRef, centerItem } = useCenteringScroll();
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.row, isInsideGutters && styles.overGutters]}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <CenterItemContext value={centerItem}>{children}</CenterItemContext>
     </ScrollView>
   );
 }
