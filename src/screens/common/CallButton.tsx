@@ -6,9 +6,16 @@ interface CallButtonProps {
   name: string;
   phone: string;
   tone?: 'green' | 'red';
+  /** Called before the dialer opens. */
+  onCall?(): void;
 }
 
-export function CallButton({ name, phone, tone = 'green' }: CallButtonProps) {
+export function CallButton({
+  name,
+  phone,
+  tone = 'green',
+  onCall,
+}: CallButtonProps) {
   const { t } = useFormatter();
   const { callPhone } = useExternalActions();
   return (
@@ -16,7 +23,10 @@ export function CallButton({ name, phone, tone = 'green' }: CallButtonProps) {
       icon="call"
       label={t('common.call.label', { name })}
       appearance={tone}
-      onPress={() => callPhone(phone)}
+      onPress={() => {
+        onCall?.();
+        void callPhone(phone);
+      }}
     />
   );
 }

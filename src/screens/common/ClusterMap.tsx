@@ -30,7 +30,7 @@ interface ClusterMapProps<Item> {
   items: readonly Item[];
   getLabel(item: Item): string;
   getAppearance(item: Item): IconAppearance;
-  /** The card calls `onOpen` before it navigates. */
+  /** The card calls `onOpen` before it opens a screen or a dialog, which an open sheet would hide. */
   renderCard(item: Item, onOpen: () => void): ReactNode;
   onShowList(): void;
 }

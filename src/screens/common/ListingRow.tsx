@@ -48,7 +48,7 @@ interface ListingRowProps {
   isCompact?: boolean;
   /** Where distances are measured from, if not from the device. */
   origin?: Coordinates | null;
-  /** Called before the listing opens. */
+  /** Called before the listing or the dialer opens. */
   onOpen?(): void;
 }
 
@@ -85,7 +85,13 @@ export const ListingRow = memo(function ListingRowContent({
         subtitle={
           isCompact ? joinDetails(categoryName, locationText) : undefined
         }
-        trailing={<CallButton name={summary.title} phone={summary.phone} />}
+        trailing={
+          <CallButton
+            name={summary.title}
+            phone={summary.phone}
+            onCall={onOpen}
+          />
+        }
         onPress={openListing}
       >
         {!isCompact && (
