@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, COMPACT_FONT_SCALE } from '../../components/AppText';
 import { Column, Row } from '../../components/Layout';
 import { BackButton, Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -14,6 +15,8 @@ import {
 const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface DetailScreenProps extends DetailHeaderProps {
+  /** Appears in the toolbar once the content has scrolled under it. */
+  title: string;
   /** White `IconButton`s at the top right. */
   headerActions?: ReactNode;
   banner?: ReactNode;
@@ -24,6 +27,7 @@ interface DetailScreenProps extends DetailHeaderProps {
 
 /** The frame of a listing, place or event: pictures on top and a rounded sheet of content. */
 export function DetailScreen({
+  title,
   headerActions,
   banner,
   footer,
@@ -64,6 +68,17 @@ export function DetailScreen({
         ]}
       >
         <BackButton appearance="white" />
+        {isToolbarOpaque && (
+          <Column fill>
+            <AppText
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+          </Column>
+        )}
         <Row>{headerActions}</Row>
       </Row>
     </Screen>

@@ -55,6 +55,7 @@ export function ListingDetailScreen({
   return (
     <DetailScreen
       key={listingId}
+      title={summary.title}
       {...getCategoryAppearance(category)}
       photoIds={listing?.photos ?? coverPhotoIds}
       headerActions={

@@ -24,6 +24,7 @@ export function MemberDetail({
   const { t, formatArea } = useFormatter();
   return (
     <DetailScreen
+      title={member.displayName}
       icon="mdi:account-heart"
       tone={GENDER_TONES[member.gender]}
       photoIds={getPhotoIds(member)}

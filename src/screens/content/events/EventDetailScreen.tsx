@@ -46,6 +46,7 @@ function EventDetail({
   return (
     <DetailScreen
       {...EVENT_APPEARANCES[event.type]}
+      title={title}
       photoIds={[]}
       banner={<OfflineBanner cachedAt={cachedAt} />}
       footer={isUpcoming && <ReminderButton event={event} />}

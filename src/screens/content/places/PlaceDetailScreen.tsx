@@ -41,6 +41,7 @@ function PlaceDetail({
   return (
     <DetailScreen
       {...PLACE_APPEARANCE}
+      title={formatName(place)}
       photoIds={place.photos}
       headerActions={
         <IconButton
