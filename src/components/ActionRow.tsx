@@ -5,7 +5,7 @@ import type { Action } from './Button';
 import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
-import { useIsStacked } from './useIsNarrow';
+import { useIsNarrow, useIsStacked } from './useIsNarrow';
 
 /** The share of the row that the gaps leave. */
 const CONTENT_PERCENTAGE = 88;
@@ -16,6 +16,7 @@ export interface IconAction extends Action {
 
 /** The row of equal actions on a detail screen. */
 export function ActionRow({ actions }: { actions: IconAction[] }) {
+  const isNarrow = useIsNarrow();
   const columnCount = useIsStacked() ? 2 : actions.length;
   // Equal shares, unless a label is wider and wraps the row.
   const minWidth = `${CONTENT_PERCENTAGE / columnCount}%` as const;
@@ -29,7 +30,10 @@ export function ActionRow({ actions }: { actions: IconAction[] }) {
           style={[styles.action, { minWidth }]}
         >
           <InlineIcon name={icon} size={22} color={colors.link} />
-          <AppText variant="label" align="center">
+          <AppText
+            variant={isNarrow ? 'captionStrong' : 'label'}
+            align="center"
+          >
             {label}
           </AppText>
         </Touchable>

@@ -27,7 +27,13 @@ export function SearchInput({
   const { t } = useFormatter();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Row style={[styles.pill, isFocused && styles.focused]}>
+    <Row
+      style={[
+        styles.pill,
+        value === '' && styles.empty,
+        isFocused && styles.focused,
+      ]}
+    >
       {value === '' && (
         <InlineIcon name="search-outline" size={20} color={colors.link} />
       )}
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  empty: { paddingRight: spacing.md },
   focused: { borderColor: colors.primary },
 });

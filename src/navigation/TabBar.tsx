@@ -91,6 +91,7 @@ export function TabBar({
               color={name === 'Emergency' ? 'dangerText' : labelColor}
               align="center"
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={styles.label}
             >
               {label}
             </AppText>
@@ -109,6 +110,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: 'center', paddingTop: 6 },
+  // On a small phone, the longest label is wider than its tab and would break mid-word.
+  label: { marginHorizontal: -spacing.sm },
   raisedTab: { marginTop: -RAISED_HEIGHT, paddingTop: 0 },
   icon: {
     width: 52,
