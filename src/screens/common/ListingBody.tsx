@@ -5,7 +5,8 @@ import { toWeekIntervals } from '../../domain/hours/weeklyHours';
 import type { ListingContent } from '../../domain/listings/listing';
 import { getCategoryAppearance, useCategory } from '../../hooks/useDirectory';
 import { useFormatter } from '../../i18n/useFormatter';
-import { getAttributeFacts, getHoursFacts } from './listingFacts';
+import { HoursSection } from './HoursSection';
+import { getAttributeFacts } from './listingFacts';
 import { PinPreview } from './PinPreview';
 
 /** A listing's fields, hours, description and address, as siblings for a parent with a gap. */
@@ -13,7 +14,6 @@ export function ListingBody({ listing }: { listing: ListingContent }) {
   const formatter = useFormatter();
   const { t, formatPhone } = formatter;
   const appearance = getCategoryAppearance(useCategory(listing.categoryId));
-  const hoursFacts = getHoursFacts(toWeekIntervals(listing.hours), formatter);
   return (
     <>
       <FactGrid
@@ -25,9 +25,7 @@ export function ListingBody({ listing }: { listing: ListingContent }) {
           },
         ]}
       />
-      <TextSection title={t('listing.hours')}>
-        {hoursFacts.length > 0 && <FactGrid facts={hoursFacts} />}
-      </TextSection>
+      <HoursSection intervals={toWeekIntervals(listing.hours)} />
       <TextSection title={t('listing.about')} text={listing.description} />
       <TextSection title={t('listing.address')} text={listing.address}>
         {hasCoordinates(listing) && (

@@ -1,8 +1,6 @@
 import { useMemo } from 'react';
-import { FactGrid } from '../../components/FactGrid';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
-import { SkeletonCard } from '../../components/SkeletonList';
 import { createListingSummary } from '../../domain/listingIndex/summary';
 import { getListingPermissions } from '../../domain/listings/permissions';
 import {
@@ -16,7 +14,6 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { DetailScreen } from '../common/DetailScreen';
 import { ListingBody } from '../common/ListingBody';
-import { getHoursFacts } from '../common/listingFacts';
 import { MissingListingScreen } from '../common/MissingListingScreen';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { ModeratorReason } from '../posting/ModeratorReason';
@@ -24,6 +21,7 @@ import { BookmarkButton } from './BookmarkButton';
 import { ListingActions } from './ListingActions';
 import { ListingFooter } from './ListingFooter';
 import { ListingHeading } from './ListingHeading';
+import { SummaryBody } from './SummaryBody';
 
 /** Opens from the cached summary, and adds the rest once the listing document has loaded. */
 export function ListingDetailScreen({
@@ -31,8 +29,7 @@ export function ListingDetailScreen({
   navigation,
 }: ScreenProps<'ListingDetail'>) {
   const { listingId } = route.params;
-  const formatter = useFormatter();
-  const { t, formatPhone } = formatter;
+  const { t } = useFormatter();
   const { user } = useSession();
   const listingIndex = useListingIndex();
   const listingQuery = useListing(listingId);
@@ -97,29 +94,11 @@ export function ListingDetailScreen({
       {listing ? (
         <ListingBody listing={listing} />
       ) : (
-        <>
-          <FactGrid
-            facts={[
-              {
-                label: t('listing.fields.phone'),
-                value: formatPhone(summary.phone),
-              },
-              ...getHoursFacts(summary.openIntervals, formatter),
-            ]}
-          />
-          {listingQuery.isError ? (
-            <Notice
-              icon="cloud-offline-outline"
-              message={t('listing.detailsFailed')}
-              action={{
-                label: t('common.retry'),
-                onPress: listingQuery.refetch,
-              }}
-            />
-          ) : (
-            <SkeletonCard />
-          )}
-        </>
+        <SummaryBody
+          summary={summary}
+          hasFailed={listingQuery.isError}
+          onRetry={listingQuery.refetch}
+        />
       )}
       {permissions?.canClaim && (
         <Notice
