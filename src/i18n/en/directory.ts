@@ -7,7 +7,7 @@ export const tabs = {
 };
 
 export const home = {
-  searchPlaceholder: 'Find a doctor, launch or plumber',
+  searchPlaceholder: 'Find a doctor, launch or shop',
   shortSearchPlaceholder: 'Find a service',
   otherLanguageShort: 'বাং',
   switchLanguage: 'বাংলায় দেখুন',

@@ -28,7 +28,7 @@ function AvailabilityAndPrice({ summary }: { summary: ListingSummary }) {
     return null;
   }
   return (
-    <Row wrap style={styles.statusLine}>
+    <Row wrap gap="lg" style={styles.statusLine}>
       {availability && (
         <AppText
           variant="captionStrong"
