@@ -13,9 +13,11 @@ import {
   readNotifications,
 } from '../../fixtures/notifications';
 import { createTestUser, type TestUser } from '../../fixtures/users';
+import { setUpErrorLog } from '../../support/errorLog';
 import { setUpSmsInbox } from '../../support/smsInbox';
 import { waitUntil } from '../../support/waitUntil';
 
+setUpErrorLog();
 const inbox = setUpSmsInbox();
 let user: TestUser;
 

@@ -1,12 +1,13 @@
-import * as logger from 'firebase-functions/logger';
 import { sendSms } from '../../../functions/src/sms/sendSms';
 import { toTimestamp } from '../../../src/domain/time/dhakaTime';
+import { setUpErrorLog } from '../../support/errorLog';
 import { setUpSmsInbox } from '../../support/smsInbox';
 
 const phone = '01000000001';
 const now = toTimestamp('2030-01-10', '23:59');
 const BUDGETS = ['knownNumber', 'newNumber', 'notification'] as const;
 const inbox = setUpSmsInbox();
+const logError = setUpErrorLog();
 
 function sendText(
   text: string,
@@ -17,9 +18,6 @@ function sendText(
 }
 
 beforeEach(() => {
-  jest
-    .spyOn(jest.requireActual('firebase-functions/logger'), 'error')
-    .mockImplementation();
   jest.replaceProperty(process, 'env', {
     ...process.env,
     SMS_BUDGET_KNOWN_NUMBERS: '1',
@@ -59,7 +57,7 @@ it('logs an exhausted budget as an error', async () => {
 
   await expect(sendText('second')).rejects.toThrow();
 
-  expect(logger.error).toHaveBeenCalledWith(
+  expect(logError).toHaveBeenCalledWith(
     expect.stringContaining('sms-notification'),
   );
 });
