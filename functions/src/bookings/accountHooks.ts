@@ -4,7 +4,7 @@ import type {
   BookingParty,
 } from '../../../src/domain/bookings/booking';
 import { readPages } from '../core/documents';
-import { deleteNotificationsAbout } from '../notifications/records';
+import { queryNotificationsAbout } from '../notifications/records';
 import { availabilityCollection, getClosureAuthorHash } from './availability';
 import { cancelBookings, readFutureBookings } from './cancellation';
 import { activeBookingsQuery, bookingCollection } from './records';
@@ -61,6 +61,23 @@ export async function cancelAccountBookings(
   }
 }
 
+async function anonymizeBooking(
+  booking: QueryDocumentSnapshot,
+  party: BookingParty,
+): Promise<void> {
+  const isOwnListing = party === 'provider' && !!booking.get('listingId');
+  if (isOwnListing) {
+    // The notifications go first: a resumed purge no longer finds an anonymised booking.
+    await forEachDocument(queryNotificationsAbout(booking.id), ({ ref }) =>
+      ref.update({ subjectTitle: '' }),
+    );
+  }
+  await booking.ref.update({
+    ...ANONYMOUS_FIELDS[party],
+    ...(isOwnListing && ANONYMOUS_LISTING_FIELDS),
+  });
+}
+
 export async function anonymizeAccountBookings(
   uid: string,
   now: number,
@@ -70,15 +87,7 @@ export async function anonymizeAccountBookings(
   for (const party of PARTIES) {
     await forEachDocument(
       bookingCollection.where(`${party}Id`, '==', uid),
-      async booking => {
-        // The notifications go first: a resumed purge no longer finds an anonymised booking.
-        await deleteNotificationsAbout(booking.id);
-        const isOwnListing = party === 'provider' && booking.get('listingId');
-        await booking.ref.update({
-          ...ANONYMOUS_FIELDS[party],
-          ...(isOwnListing && ANONYMOUS_LISTING_FIELDS),
-        });
-      },
+      booking => anonymizeBooking(booking, party),
     );
   }
   await forEachDocument(

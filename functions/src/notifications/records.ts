@@ -53,9 +53,11 @@ export function addNotification(
   );
 }
 
+export function queryNotificationsAbout(subjectId: string) {
+  return notificationCollection.where('subjectId', '==', subjectId);
+}
+
 /** Deletes every recipient's notifications about a record that is being purged. */
 export function deleteNotificationsAbout(subjectId: string): Promise<void> {
-  return deleteDocuments(
-    notificationCollection.where('subjectId', '==', subjectId),
-  );
+  return deleteDocuments(queryNotificationsAbout(subjectId));
 }

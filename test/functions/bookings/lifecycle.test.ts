@@ -276,10 +276,12 @@ describe('a pending request for a slot', () => {
   });
 
   describe('account hooks', () => {
-    it.each([
+    const partyCases = [
       ['requester', () => [resident, provider]],
       ['provider', () => [provider, resident]],
-    ])(
+    ] as const;
+
+    it.each(partyCases)(
       'hiding the %s cancels it and notifies the other party',
       async (_party, getParties) => {
         const [hiddenUser, otherUser] = getParties();
@@ -290,6 +292,20 @@ describe('a pending request for a slot', () => {
           status: 'cancelled',
           reasonCode: 'accountRemoved',
         });
+        expect(await readNotificationOfType('bookingCancelled')).toMatchObject({
+          recipientId: otherUser.id,
+        });
+      },
+    );
+
+    it.each(partyCases)(
+      'purging the %s keeps the other party’s notification of the cancellation',
+      async (_party, getParties) => {
+        const [purgedUser, otherUser] = getParties();
+        await hide!(purgedUser.id, NOW);
+
+        await purge!(purgedUser.id, NOW);
+
         expect(await readNotificationOfType('bookingCancelled')).toMatchObject({
           recipientId: otherUser.id,
         });
