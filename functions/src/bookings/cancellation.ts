@@ -3,7 +3,6 @@ import { getResourceId } from '../../../src/domain/bookings/availability';
 import type {
   Booking,
   BookingParty,
-  ReasonCode,
 } from '../../../src/domain/bookings/booking';
 import {
   getCurrentStatus,
@@ -23,11 +22,10 @@ import {
   readBookings,
   runBookingTransaction,
 } from './records';
-import { transitionBookings } from './transition';
+import { transitionBookings, type Transition } from './transition';
 
-/** A person's own words, or a code that each reader sees translated. */
-export type CancellationReason =
-  { reason: string } | { reasonCode: ReasonCode };
+/** A person's own words, a code that each reader sees translated, or both. */
+type CancellationReason = Pick<Transition, 'reason' | 'reasonCode'>;
 
 /** Returns the results of `query` that are pending or accepted and have not started. */
 export async function readFutureBookings(

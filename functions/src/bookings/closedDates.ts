@@ -41,6 +41,10 @@ interface CallContext {
   now: number;
 }
 
+function actsAsModerator(resource: BookingResource, caller: User): boolean {
+  return 'departureId' in resource && caller.role === 'moderator';
+}
+
 async function canManageResource(
   transaction: Transaction,
   resource: BookingResource,
@@ -104,7 +108,7 @@ function writeClosure(
     closureReason: reason,
     closureAuthorHash: isClosed ? getClosureAuthorHash(caller.id) : null,
   });
-  if ('departureId' in resource && caller.role === 'moderator') {
+  if (actsAsModerator(resource, caller)) {
     addAuditEntry(
       transaction,
       {
@@ -140,7 +144,7 @@ export const closeDate = defineCallable(
   closeDateContract,
   'account',
   async ({ reason, bookingIds, ...request }, context) => {
-    const { now } = context;
+    const { caller, now } = context;
     const affectedBookings = await runBookingTransaction(async transaction => {
       await assertDateManageable(transaction, request, context);
       const bookings = await readAffectedBookings(transaction, request, now);
@@ -153,7 +157,10 @@ export const closeDate = defineCallable(
       writeClosure(transaction, request, reason, context);
       return bookings;
     });
-    await cancelBookings(affectedBookings, { reason }, now);
+    const reasonCode = actsAsModerator(request.resource, caller)
+      ? 'scheduleChanged'
+      : null;
+    await cancelBookings(affectedBookings, { reason, reasonCode }, now);
     return null;
   },
 );

@@ -44,7 +44,11 @@ async function applyEdit(
   ) {
     return bookings;
   }
-  await cancelBookings(bookings, { reason: cancellation.reason }, now);
+  await cancelBookings(
+    bookings,
+    { reason: cancellation.reason, reasonCode: 'scheduleChanged' },
+    now,
+  );
   return db.runTransaction(attemptEdit);
 }
 

@@ -83,7 +83,6 @@ export const bookingSchema = z.object({
 export type Booking = z.infer<typeof bookingSchema>;
 export type BookingStatus = Booking['status'];
 export type BookingParty = NonNullable<Booking['cancelledBy']>;
-export type ReasonCode = NonNullable<Booking['reasonCode']>;
 
 /** Returns undefined for a listing's booking. */
 export function getTicketMode({ kind }: Booking): TransportMode | undefined {

@@ -97,7 +97,7 @@ export const bookings: typeof english = {
   outcomes: {
     listingDeleted: 'সেবাদাতা পোস্টটি মুছে ফেলেছেন।',
     accountRemoved: 'এই বুকিংয়ের এক পক্ষের অ্যাকাউন্ট আর চালু নেই।',
-    scheduleChanged: 'সময়সূচি বদলে যাওয়ায় এই যাত্রাটি বাতিল হয়েছে।',
+    scheduleChanged: 'সময়সূচি বদলে যাওয়ায় বুকিংটি বাতিল হয়েছে।',
     expired: 'সময়মতো অনুরোধের উত্তর দেওয়া হয়নি।',
     cancelledByViewer: 'আপনি বুকিংটি বাতিল করেছেন।',
     requester: 'গ্রাহক বুকিংটি বাতিল করেছেন।',

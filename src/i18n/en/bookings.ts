@@ -96,7 +96,7 @@ export const bookings = {
   outcomes: {
     listingDeleted: 'The provider removed this listing.',
     accountRemoved: 'An account in this booking is no longer active.',
-    scheduleChanged: 'The schedule changed, so this trip no longer applies.',
+    scheduleChanged: 'The schedule changed, so this booking was cancelled.',
     expired: 'The request was not answered in time.',
     cancelledByViewer: 'You cancelled this booking.',
     requester: 'The customer cancelled this booking.',

@@ -271,6 +271,28 @@ describe('a request for a ticket', () => {
       MODERATORS_PROVIDER_ID,
     );
   });
+
+  it('is cancelled as scheduleChanged when a moderator closes the assigned account’s date', async () => {
+    await createDeparture({ id: 'launch', managerId: provider.id });
+    const moderator = await createTestUser({ role: 'moderator' });
+    const bookingId = await requestTicketAs(resident, run, NOW);
+
+    await closeDate.run(
+      {
+        resource: { departureId: 'launch' },
+        date: THURSDAY,
+        reason: 'Fog',
+        bookingIds: [bookingId],
+      },
+      moderator.id,
+      NOW,
+    );
+
+    expect(await readBooking(bookingId)).toMatchObject({
+      reason: 'Fog',
+      reasonCode: 'scheduleChanged',
+    });
+  });
 });
 
 describe('a hotel', () => {

@@ -186,6 +186,7 @@ describe('a departure with a future booking', () => {
     expect(await readBooking(bookingId)).toMatchObject({
       status: 'cancelled',
       reason: REASON,
+      reasonCode: 'scheduleChanged',
     });
     expect(await readDeparture()).toMatchObject({ times: LATER_TIMES });
   });
