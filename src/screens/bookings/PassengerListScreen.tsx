@@ -13,7 +13,7 @@ import {
   MODERATORS_PROVIDER_ID,
   type Booking,
 } from '../../domain/bookings/booking';
-import { searchPassengers } from '../../domain/bookings/referenceCode';
+import { searchPassengers } from '../../domain/bookings/passengerSearch';
 import { getCurrentStatus } from '../../domain/bookings/status';
 import {
   addDays,

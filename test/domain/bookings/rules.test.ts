@@ -9,7 +9,7 @@ import {
   findStartError,
   getOccupiedDates,
 } from '../../../src/domain/bookings/period';
-import { searchPassengers } from '../../../src/domain/bookings/referenceCode';
+import { searchPassengers } from '../../../src/domain/bookings/passengerSearch';
 import {
   canCancelBooking,
   getAnswerDueAt,
@@ -211,10 +211,14 @@ describe('searchPassengers', () => {
     },
   ] as Booking[];
 
-  it.each(['K7M 42Q', 'k7m-42q', 'k৭m', 'rafiq', '০১০০০-০০০০০১'])(
-    'finds one ticket by %s',
-    query => {
-      expect(searchPassengers(tickets, query)).toEqual([tickets[0]]);
-    },
-  );
+  it.each([
+    'K7M 42Q',
+    'k7m-42q',
+    'k৭m',
+    'rafiq',
+    '০১০০০-০০০০০১',
+    '+880 1000-000001',
+  ])('finds one ticket by %s', query => {
+    expect(searchPassengers(tickets, query)).toEqual([tickets[0]]);
+  });
 });
