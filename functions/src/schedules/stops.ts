@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/callables/AppError';
 import type { Departure } from '../../../src/domain/schedules/schedule';
+import { getLocalizedText } from '../../../src/domain/text/language';
 import { db } from '../core/admin';
 import { toRecords } from '../core/documents';
 import { defineEditorCallables } from '../reference/editorCallables';
@@ -18,12 +19,11 @@ async function assertStopUnused(
     ),
   );
   if (departure) {
+    const { operator, operatorEn } = departure;
     throw new AppError(
       'schedules.stopInUse',
       `departure ${departure.id} references stop ${stopId}`,
-      {
-        operator: departure.operator,
-      },
+      { operator, operatorEn: getLocalizedText(operator, operatorEn, 'en') },
     );
   }
 }

@@ -125,7 +125,7 @@ export const schedules = {
   },
   errors: {
     stopInUse:
-      '{{operator}} uses this stop. Remove the stop from its departures first.',
+      '{{operatorEn}} uses this stop. Remove the stop from its departures first.',
     unknownStop:
       'One of the stops was deleted or changed. Choose the stops again.',
     managerNotFound:

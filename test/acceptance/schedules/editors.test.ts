@@ -48,8 +48,8 @@ it('adds one stop when the first response is lost', async () => {
   ]);
 });
 
-it('explains why a stop in use cannot be deleted', async () => {
-  await createDeparture();
+it('explains why a stop in use cannot be deleted, with the operator’s English name', async () => {
+  await createDeparture({ operator: 'এমভি টেস্ট', operatorEn: 'MV Test' });
   const app = await renderAsModerator('moderation/stops/edit?stopId=mohonpur');
 
   await app.press('Delete');
