@@ -4,24 +4,10 @@ import type {
   Booking,
   BookingParty,
 } from '../../../src/domain/bookings/booking';
-import {
-  getCurrentStatus,
-  isBookingActive,
-} from '../../../src/domain/bookings/status';
-import type { Departure } from '../../../src/domain/schedules/schedule';
-import { readUser } from '../core/access';
-import { splitIntoChunks } from '../core/chunks';
+import { isBookingActive } from '../../../src/domain/bookings/status';
 import { deleteDocuments, toRecords } from '../core/documents';
 import { availabilityCollection } from './availability';
-import { deleteStatusNotifications, notifyOtherParty } from './notifications';
-import {
-  bookingCollection,
-  BOOKINGS_PER_TRANSACTION,
-  getTicketProvider,
-  queryActiveBookings,
-  readBookings,
-  runBookingTransaction,
-} from './records';
+import { queryActiveBookings } from './records';
 import { transitionBookings, type Transition } from './transition';
 
 /** A person's own words, a code that each reader sees translated, or both. */
@@ -87,37 +73,4 @@ export async function cancelListingBookings(
       getResourceId({ listingId }),
     ),
   );
-}
-
-/** Moves the departure's active bookings to `managerId`, or to the moderators when it is null. Idempotent. */
-export async function reassignDepartureBookings(
-  departure: Pick<Departure, 'id' | 'counterPhone'>,
-  managerId: string | null,
-  now: number,
-): Promise<void> {
-  const provider = getTicketProvider(
-    managerId ? await readUser(managerId) : null,
-    departure.counterPhone,
-  );
-  const bookingIds = toRecords<Booking>(
-    await queryActiveBookings({ departureId: departure.id }).get(),
-  )
-    .filter(({ providerId }) => providerId !== provider.providerId)
-    .map(({ id }) => id);
-
-  for (const ids of splitIntoChunks(bookingIds, BOOKINGS_PER_TRANSACTION)) {
-    await runBookingTransaction(async transaction => {
-      const bookings = await readBookings(transaction, ids);
-      deleteStatusNotifications(
-        transaction,
-        bookings.filter(({ status }) => status === 'pending'),
-      );
-      for (const booking of bookings) {
-        transaction.update(bookingCollection.doc(booking.id), provider);
-        if (getCurrentStatus(booking, now) === 'pending') {
-          notifyOtherParty(transaction, { ...booking, ...provider }, now);
-        }
-      }
-    });
-  }
 }

@@ -21,6 +21,7 @@ import { db } from '../core/admin';
 import { addAuditEntry } from '../core/audit';
 import { defineCallable } from '../core/callable';
 import { toRecords } from '../core/documents';
+import { listingCollection } from '../listingIndex/publisher';
 import {
   readDepartureManagerId,
   readManagedDepartureIds,
@@ -52,7 +53,7 @@ async function canManageResource(
 ): Promise<boolean> {
   if ('listingId' in resource) {
     const listing = await transaction.get(
-      db.collection('listings').doc(resource.listingId),
+      listingCollection.doc(resource.listingId),
     );
     return listing.get('ownerId') === caller.id;
   }
@@ -181,8 +182,7 @@ export const listManagedResources = defineCallable(
   listManagedResourcesContract,
   'account',
   async (_request, { caller }) => {
-    const listings = await db
-      .collection('listings')
+    const listings = await listingCollection
       .where('ownerId', '==', caller.id)
       .where('status', '==', 'approved')
       .limit(MAX_MANAGED_LISTING_COUNT)

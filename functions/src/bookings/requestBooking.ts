@@ -18,9 +18,10 @@ import { AppError } from '../../../src/domain/callables/AppError';
 import type { Listing } from '../../../src/domain/listings/listing';
 import { getListingPermissions } from '../../../src/domain/listings/permissions';
 import { getDhakaDate } from '../../../src/domain/time/dhakaTime';
-import { db } from '../core/admin';
+import { userCollection } from '../accounts/users';
 import { defineCallable } from '../core/callable';
 import { toRecord } from '../core/documents';
+import { listingCollection } from '../listingIndex/publisher';
 import { readOpenAvailability } from './availability';
 import {
   createBooking,
@@ -38,14 +39,14 @@ async function readBookableListing(
   caller: User,
 ): Promise<{ listing: Listing; owner: User }> {
   const listing = toRecord<Listing>(
-    await transaction.get(db.collection('listings').doc(listingId)),
+    await transaction.get(listingCollection.doc(listingId)),
   );
   if (listing?.ownerId === caller.id) {
     throw new AppError('bookings.ownResource', 'caller owns the listing');
   }
   if (listing?.ownerId && getListingPermissions(listing, caller).canBook) {
     const owner = toRecord<User>(
-      await transaction.get(db.collection('users').doc(listing.ownerId)),
+      await transaction.get(userCollection.doc(listing.ownerId)),
     );
     if (owner?.accountState === 'active') {
       return { listing, owner };

@@ -10,8 +10,8 @@ import { findInvalidatedBookings } from '../../../src/domain/schedules/invalidat
 import {
   cancelBookings,
   readDepartureBookings,
-  reassignDepartureBookings,
 } from '../bookings/cancellation';
+import { reassignDepartureBookings } from '../bookings/reassignment';
 import { db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import {

@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/accounts/user';
 import { AppError } from '../../../src/domain/callables/AppError';
 import { findUidByPhone } from '../accounts/phoneIndex';
+import { userCollection } from '../accounts/users';
 import { readUser } from '../core/access';
 import { db } from '../core/admin';
 import { deleteDocuments, toRecord } from '../core/documents';
@@ -25,9 +26,7 @@ export async function readAssignedManager(
     return null;
   }
   return toRecord<User>(
-    await transaction.get(
-      db.collection('users').doc(assignment.get('managerId')),
-    ),
+    await transaction.get(userCollection.doc(assignment.get('managerId'))),
   );
 }
 

@@ -1,7 +1,6 @@
 import {
   cancelBookings,
   cancelListingBookings,
-  reassignDepartureBookings,
 } from '../../../functions/src/bookings/cancellation';
 import { closeDate } from '../../../functions/src/bookings/closedDates';
 import { bookingsFeature } from '../../../functions/src/bookings/feature';
@@ -10,6 +9,7 @@ import {
   expirePendingBookings,
 } from '../../../functions/src/bookings/maintenance';
 import { cancelBooking } from '../../../functions/src/bookings/partyActions';
+import { reassignDepartureBookings } from '../../../functions/src/bookings/reassignment';
 import { db } from '../../../functions/src/core/admin';
 import type { Booking } from '../../../src/domain/bookings/booking';
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
