@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { spacing } from '../../config/theme';
 import { getBookableDateRange, listDates } from '../../domain/bookings/period';
 import {
@@ -13,23 +14,33 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../i18n/useFormatter';
 import { usePlatformAdapters } from '../../platform/PlatformContext';
 
-const NEAR_DATE_COUNT = 3;
+const CHIP_COUNT = 3;
+const NARROW_CHIP_COUNT = 2;
 
 interface DateChipsProps {
   value: IsoDate;
   onChange(date: IsoDate): void;
 }
 
-/** Today and the next days as chips, and a calendar for any other date. */
+/** Today and the next days as chips. A later date from the calendar replaces the last chip. */
 export function DateChips({ value, onChange }: DateChipsProps) {
-  const { t, formatRelativeDate, formatWeekday, formatDigits } = useFormatter();
+  const { t, formatRelativeDate, formatDayMonth, formatWeekday, formatDigits } =
+    useFormatter();
   const { datePicker } = usePlatformAdapters();
   const now = useNow();
   const dateRange = getBookableDateRange(now);
-  const nearDates = listDates(dateRange.minDate, NEAR_DATE_COUNT);
-  const isLaterDate = !nearDates.includes(value);
+  const nearDates = listDates(
+    dateRange.minDate,
+    useIsNarrow() ? NARROW_CHIP_COUNT : CHIP_COUNT,
+  );
+  const chipDates = nearDates.includes(value)
+    ? nearDates
+    : [...nearDates.slice(0, -1), value];
 
   function formatChipLabel(date: IsoDate): string {
+    if (!nearDates.includes(date)) {
+      return formatDayMonth(date);
+    }
     const isAfterTomorrow = nearDates.indexOf(date) > 1;
     return isAfterTomorrow
       ? `${formatWeekday(getWeekday(date), 'short')} ${formatDigits(getDateParts(date).day)}`
@@ -45,7 +56,7 @@ export function DateChips({ value, onChange }: DateChipsProps) {
 
   return (
     <Row wrap gap="xs" style={styles.row}>
-      {nearDates.map(date => (
+      {chipDates.map(date => (
         <Chip
           key={date}
           label={formatChipLabel(date)}
@@ -53,22 +64,12 @@ export function DateChips({ value, onChange }: DateChipsProps) {
           onPress={() => onChange(date)}
         />
       ))}
-      {isLaterDate ? (
-        <Chip
-          type="action"
-          icon="calendar-outline"
-          label={formatRelativeDate(value, now)}
-          isSelected
-          onPress={pickDate}
-        />
-      ) : (
-        <IconButton
-          icon="calendar-outline"
-          appearance="neutral"
-          label={t('schedules.pickDate')}
-          onPress={pickDate}
-        />
-      )}
+      <IconButton
+        icon="calendar-outline"
+        appearance="neutral"
+        label={t('schedules.pickDate')}
+        onPress={pickDate}
+      />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
@@ -24,6 +24,9 @@ import {
   formatPeriod,
   formatRequesterName,
 } from '../bookingText';
+
+/** At the default text size. With less room, the status moves below the title. */
+const MIN_TITLE_WIDTH = 110;
 
 const STATUS_TONES: Record<BookingStatus, Tone> = {
   pending: 'amber',
@@ -54,6 +57,7 @@ export function StatusBadge({ status }: { status: BookingStatus }) {
 export function BookingHeader({ booking, viewer }: BookingProps) {
   const formatter = useFormatter();
   const now = useNow();
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const category = useCategory(booking.categoryId);
   const mode = getTicketMode(booking);
   const appearance = mode
@@ -72,7 +76,7 @@ export function BookingHeader({ booking, viewer }: BookingProps) {
       <IconTile {...appearance} />
       <Column fill>
         <Row wrap align="flex-start" style={styles.titleRow}>
-          <AppText variant="subheading" style={styles.title}>
+          <AppText variant="subheading" style={[styles.title, { flexBasis }]}>
             {viewer === 'provider'
               ? formatRequesterName(booking, formatter)
               : title}
@@ -94,5 +98,5 @@ export function BookingHeader({ booking, viewer }: BookingProps) {
 
 const styles = StyleSheet.create({
   titleRow: { rowGap: 0 },
-  title: { flexGrow: 1, flexBasis: '52%' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -42,7 +42,7 @@ function AffectedBookings({ bookings }: { bookings: AffectedBooking[] }) {
           key={booking.id}
           title={formatRequesterName(booking, formatter)}
           subtitle={formatPeriod(booking, now, formatter)}
-          trailing={<StatusBadge status={booking.status} />}
+          accessory={<StatusBadge status={booking.status} />}
         />
       ))}
     </Card>

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
 import { IconText } from '../../../components/IconText';
 import { Column } from '../../../components/Layout';
 import { spacing } from '../../../config/theme';
@@ -42,11 +42,12 @@ interface SlotTileProps {
 
 function SlotTile({ slot, periodName, isSelected, onPress }: SlotTileProps) {
   const { formatDigits } = useFormatter();
+  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const time = formatDigits(toTwelveHourTime(slot.startAt));
   // The hold on the selected slot may be the user's own, from a request whose response was lost.
   const isDisabled = slot.isTaken && !isSelected;
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isTextLarge && styles.wideCell]}>
       <ChoiceTile
         accessibilityLabel={`${periodName} ${time}`}
         isSelected={isSelected}
@@ -108,6 +109,7 @@ export function SlotGrid({ slots, selectedStartAt, onSelect }: SlotGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { minWidth: '25%', padding: spacing.xs },
+  wideCell: { minWidth: '33.3%' },
   slot: { paddingHorizontal: spacing.xs },
   takenTime: { textDecorationLine: 'line-through' },
 });
