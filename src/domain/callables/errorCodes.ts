@@ -6,7 +6,6 @@ import type { DeletionErrorCode } from '../deletion/errorCodes';
 import type { MatrimonyErrorCode } from '../matrimony/errorCodes';
 import type { MessagesErrorCode } from '../messages/errorCodes';
 import type { ModerationErrorCode } from '../moderation/errorCodes';
-import type { NotificationsErrorCode } from '../notifications/errorCodes';
 import type { PostingErrorCode } from '../posting/errorCodes';
 import type { SchedulesErrorCode } from '../schedules/errorCodes';
 
@@ -36,7 +35,6 @@ export type ErrorCode =
   | ModerationErrorCode
   | BookingsErrorCode
   | SchedulesErrorCode
-  | NotificationsErrorCode
   | BloodErrorCode
   | MatrimonyErrorCode
   | MessagesErrorCode;

@@ -59,7 +59,6 @@ export const bn = {
     moderation: moderation.errors,
     bookings: bookings.errors,
     schedules: schedules.errors,
-    notifications: notifications.errors,
     blood: blood.errors,
     matrimony: matrimony.errors,
     messages: messages.errors,

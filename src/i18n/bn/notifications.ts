@@ -45,5 +45,4 @@ export const notifications: typeof english = {
     matrimony: { label: 'পাত্র-পাত্রী', hint: 'নতুন আগ্রহ ও সম্মতির খবর' },
     blood: { label: 'রক্ত', hint: 'আপনার গ্রুপের অনুরোধ ও দাতার সাড়া' },
   },
-  errors: {},
 };

@@ -53,7 +53,6 @@ export const schedules: typeof english = {
     usage_other: '{{count}}টি ট্রিপ এখানে থামে',
     unused: 'এখনো কোনো ট্রিপ এখানে থামে না',
     name: 'নাম',
-    nameEn: 'ইংরেজি নাম',
     mode: 'এখানে কী থামে',
     pin: 'ম্যাপে পিন',
     deleteMessage: 'যাত্রীরা আর এই স্টপ বেছে নিতে পারবেন না।',
@@ -73,9 +72,7 @@ export const schedules: typeof english = {
   form: {
     operator: 'পরিবহনের নাম',
     operatorHint: 'ট্রেন, বাস কোম্পানি বা লঞ্চের নাম।',
-    operatorEn: 'পরিবহনের ইংরেজি নাম',
     routeName: 'রুটের নাম',
-    routeNameEn: 'রুটের ইংরেজি নাম',
     stops: 'স্টপ ও সময়',
     stopsHint:
       'যাত্রার ক্রম অনুযায়ী দিন। কোনো সময় আগের স্টপের চেয়ে কম হলে তা পরদিনের ধরা হবে।',

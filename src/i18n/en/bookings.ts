@@ -71,8 +71,8 @@ export const bookings = {
     seats: 'Seats',
     addSeat: 'Add a seat',
     removeSeat: 'Remove a seat',
-    seatsLeft_one: '{{count}} seat left',
-    seatsLeft_other: '{{count}} seats left',
+    availableSeats_one: '{{count}} seat left',
+    availableSeats_other: '{{count}} seats left',
     total: 'Total {{price}}',
     fullRouteFare:
       'The fare for the full route is {{price}}. Ask at the counter for the fare of this part.',

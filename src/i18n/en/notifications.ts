@@ -52,5 +52,4 @@ export const notifications = {
       hint: 'Requests for your group and donors’ answers',
     },
   },
-  errors: {},
 };

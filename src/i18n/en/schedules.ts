@@ -52,7 +52,6 @@ export const schedules = {
     usage_other: 'Used by {{count}} departures',
     unused: 'No departure stops here yet',
     name: 'Name',
-    nameEn: 'English name',
     mode: 'What stops here',
     pin: 'Map pin',
     deleteMessage: 'Passengers will no longer be able to choose this stop.',
@@ -72,9 +71,7 @@ export const schedules = {
   form: {
     operator: 'Operator',
     operatorHint: 'The name of the train, bus company or launch.',
-    operatorEn: 'Operator in English',
     routeName: 'Route name',
-    routeNameEn: 'Route name in English',
     stops: 'Stops and times',
     stopsHint:
       'In travelling order. A time earlier than the one before it is on the next day.',

@@ -31,7 +31,7 @@ export function TripBadge({ status, availableSeatCount }: TripBadgeProps) {
   }
   return (
     <Badge
-      label={t('bookings.ticket.seatsLeft', { count: availableSeatCount })}
+      label={t('bookings.ticket.availableSeats', { count: availableSeatCount })}
       tone={availableSeatCount > LOW_SEAT_COUNT ? 'green' : 'amber'}
     />
   );

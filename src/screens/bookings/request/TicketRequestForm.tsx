@@ -136,7 +136,7 @@ export function TicketRequestForm({
         label={t('bookings.ticket.seats')}
         hint={
           trip && availableSeatCount !== null
-            ? t('bookings.ticket.seatsLeft', { count: availableSeatCount })
+            ? t('bookings.ticket.availableSeats', { count: availableSeatCount })
             : undefined
         }
       >

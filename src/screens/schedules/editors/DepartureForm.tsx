@@ -1,3 +1,4 @@
+import { BilingualField } from '../../../components/form/BilingualField';
 import { TextField } from '../../../components/form/TextField';
 import { Divider } from '../../../components/Layout';
 import { LinkCard } from '../../../components/LinkCard';
@@ -63,28 +64,18 @@ export function DepartureForm({
         )
       }
     >
-      <TextField
+      <BilingualField
         control={control}
         name="operator"
+        englishName="operatorEn"
         label={t('schedules.form.operator')}
         hint={t('schedules.form.operatorHint')}
       />
-      <TextField
-        control={control}
-        name="operatorEn"
-        label={t('schedules.form.operatorEn')}
-        isOptional
-      />
-      <TextField
+      <BilingualField
         control={control}
         name="routeName"
+        englishName="routeNameEn"
         label={t('schedules.form.routeName')}
-      />
-      <TextField
-        control={control}
-        name="routeNameEn"
-        label={t('schedules.form.routeNameEn')}
-        isOptional
       />
       <Divider />
       <RouteStopFields control={control} mode={defaultValues.mode} />

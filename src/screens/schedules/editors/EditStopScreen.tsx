@@ -1,5 +1,5 @@
+import { BilingualField } from '../../../components/form/BilingualField';
 import { ChoiceField } from '../../../components/form/ChoiceField';
-import { TextField } from '../../../components/form/TextField';
 import {
   stopSchema,
   type TransportMode,
@@ -39,16 +39,11 @@ function StopForm({
       form={form}
       deleteMessage={t('schedules.stops.deleteMessage')}
     >
-      <TextField
+      <BilingualField
         control={control}
         name="name"
+        englishName="nameEn"
         label={t('schedules.stops.name')}
-      />
-      <TextField
-        control={control}
-        name="nameEn"
-        label={t('schedules.stops.nameEn')}
-        isOptional
       />
       <ChoiceField
         control={control}
