@@ -282,6 +282,21 @@ describe('a ticket', () => {
     ]);
   });
 
+  it('is requested without a class once the departure has none', async () => {
+    await createDeparture({
+      id: 'launch',
+      fareClasses: [{ name: 'Deck', nameEn: '', fareBDT: 200 }],
+    });
+    const app = await renderApp({ link, user: resident });
+    await app.findByText('Total ৳200');
+    await createDeparture({ id: 'launch', fareBDT: 250 });
+    await app.findByText('Total ৳250');
+
+    await app.press('Send request');
+
+    expect(await app.findByText('Pending')).toBeOnTheScreen();
+  });
+
   it('asks for notification permission only after the request is sent', async () => {
     await createDeparture({ id: 'launch' });
     const app = await renderApp({ link, user: resident });

@@ -103,6 +103,8 @@ export function TicketRequestForm({
         submission.sendRequest({
           ...tripKey,
           ...values,
+          // A moderator may have removed the classes while the form was open.
+          fareClassName: fareClasses.length > 0 ? values.fareClassName : null,
           requestId,
           departureId,
         }),
