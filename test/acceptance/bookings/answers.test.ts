@@ -9,13 +9,14 @@ import {
 import {
   acceptAs,
   cancelAs,
+  closeDateAs,
   readBooking,
   readNotificationOfType,
   requestListingAs,
   requestTicketAs,
 } from '../../fixtures/bookings';
 import { createListing } from '../../fixtures/directory';
-import { writeRecord } from '../../fixtures/documents';
+import { readRecords, writeRecord } from '../../fixtures/documents';
 import { createDeparture } from '../../fixtures/schedules';
 import { createTestUser, type TestUser } from '../../fixtures/users';
 import { getCallTargets } from '../../support/listQueries';
@@ -28,6 +29,7 @@ import {
 import { waitUntil } from '../../support/waitUntil';
 
 const INBOX_LINK = 'activity?tab=inbox';
+const NETWORK_ERROR = 'Check your connection and try again.';
 const date = getDhakaDate(Date.now() + 3 * DAY_MS);
 const slot = { listingId: 'doctor', startAt: toTimestamp(date, '10:15') };
 
@@ -96,7 +98,7 @@ it('keeps the reason when a decline fails, and declines on retry', async () => {
 
   app.setFunctionsReachable(false);
   await app.press('Decline request');
-  await app.findByText('Check your connection and try again.');
+  await app.findByText(NETWORK_ERROR);
   app.setFunctionsReachable(true);
   await app.press('Decline request');
 
@@ -115,6 +117,39 @@ it('shows the reference code when the response to an acceptance is lost', async 
 
   await app.findByText('Accepted');
   expect(app.getByText(await readDisplayedCode(bookingId))).toBeOnTheScreen();
+});
+
+it('keeps the reason when a provider’s cancellation fails, and cancels on retry', async () => {
+  const bookingId = await requestListingAs(resident, slot);
+  await acceptAs(provider, bookingId);
+  const app = await renderApp({
+    link: `bookings/${bookingId}`,
+    user: provider,
+  });
+  await app.press('Cancel');
+  await app.fill('In your own words', 'I am in surgery.');
+
+  app.setFunctionsReachable(false);
+  await app.press('Cancel booking');
+  await app.findByText(NETWORK_ERROR);
+  app.setFunctionsReachable(true);
+  await app.press('Cancel booking');
+
+  expect(await app.findByText('“I am in surgery.”')).toBeOnTheScreen();
+});
+
+it('shows a requester’s cancellation when its response is lost', async () => {
+  const bookingId = await requestListingAs(resident, slot);
+  const app = await renderApp({
+    link: `bookings/${bookingId}`,
+    user: resident,
+  });
+  await app.press('Cancel');
+  app.dropNextCallableResponse();
+
+  await app.press('Cancel booking');
+
+  expect(await app.findByText('You cancelled this booking.')).toBeOnTheScreen();
 });
 
 it('lists the most urgent request first in the inbox', async () => {
@@ -186,6 +221,43 @@ it('lists the affected bookings before it closes a date', async () => {
     status: 'cancelled',
     reason: 'Day off',
   });
+});
+
+it('keeps a closure’s reason after a lost response, and the retry closes one date', async () => {
+  const app = await renderApp({
+    link: 'closed-dates?listingId=doctor',
+    user: provider,
+    device: { pickedDates: [date] },
+  });
+  await app.press('Close a date');
+  await app.findByText('There are no bookings on this date.');
+  await app.fill('In your own words', 'Training');
+  app.dropNextCallableResponse();
+
+  await app.press('Close this date');
+  await app.findByText(NETWORK_ERROR);
+  await app.press('Close this date');
+
+  await app.findByText('Date closed');
+  expect(await readRecords('availability')).toMatchObject([
+    { date, closureReason: 'Training' },
+  ]);
+});
+
+it('reopens a date on the retry after a failure', async () => {
+  await closeDateAs(provider, { listingId: 'doctor' }, date);
+  const app = await renderApp({
+    link: 'closed-dates?listingId=doctor',
+    user: provider,
+  });
+
+  app.setFunctionsReachable(false);
+  await app.press(/^Reopen/);
+  await app.findByText(NETWORK_ERROR);
+  app.setFunctionsReachable(true);
+  await app.press(/^Reopen/);
+
+  expect(await app.findByText('No closed dates')).toBeOnTheScreen();
 });
 
 it('lists the provider’s listings when a closed dates link has unknown params', async () => {

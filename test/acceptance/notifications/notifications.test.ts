@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { getNotificationPath } from '../../../src/domain/notifications/notification';
 import { createLinking } from '../../../src/navigation/linking';
 import { readRecord } from '../../fixtures/documents';
@@ -33,6 +33,15 @@ function waitForUnseenCount(expectedCount: number) {
       expectedCount,
     );
   });
+}
+
+/** Presses a control just after the connection is cut, and reconnects once the app has noticed. */
+async function pressDuringOutage(app: TestApp, label: string) {
+  const control = await app.findByLabelText(label);
+  app.setBackendReachable(false);
+  fireEvent.press(control);
+  await app.findByText(/You are offline/);
+  app.setBackendReachable(true);
 }
 
 beforeEach(async () => {
@@ -71,6 +80,14 @@ describe('the list', () => {
 
     await waitForUnseenCount(0);
     expect(app.queryByText('New')).not.toBeOnTheScreen();
+  });
+
+  it('marks every notification as seen once a cut connection returns', async () => {
+    const app = await renderApp({ user, link: 'notifications' });
+
+    await pressDuringOutage(app, 'Mark all as read');
+
+    await waitForUnseenCount(0);
   });
 
   it('asks a guest to sign in', async () => {
@@ -189,6 +206,18 @@ describe('the settings', () => {
       );
     },
   );
+
+  it('write a toggled topic once a cut connection returns', async () => {
+    const app = await renderApp({ user, link: 'notifications/settings' });
+
+    await pressDuringOutage(app, 'Messages');
+
+    await waitFor(async () =>
+      expect(await readRecord(`users/${user.id}`)).toMatchObject({
+        mutedTopics: ['messages'],
+      }),
+    );
+  });
 
   it('open the system settings when the permission is blocked', async () => {
     const app = await renderApp({

@@ -8,6 +8,7 @@ import { TEST_STOPS } from '../../support/departures';
 import { renderApp, type TestApp } from '../../support/renderApp';
 
 const EDITOR_LINK = 'moderation/departures/edit?departureId=launch';
+const NETWORK_ERROR = 'Check your connection and try again.';
 
 async function renderAsModerator(link: string): Promise<TestApp> {
   return renderApp({ link, user: await createTestUser({ role: 'moderator' }) });
@@ -23,6 +24,11 @@ async function fillRouteStop(
   await app.press(stopName, 'radio');
   app.device.pickedTimes.push(time);
   await app.press(`Time at stop ${position}: Choose`);
+}
+
+async function confirmDeletion(app: TestApp) {
+  await app.press('Delete');
+  await app.press('Yes, delete');
 }
 
 async function requestSeat(passengerName: string): Promise<string> {
@@ -48,12 +54,24 @@ it('adds one stop when the first response is lost', async () => {
   ]);
 });
 
+it('deletes a stop on the retry after a lost response', async () => {
+  await saveReferenceRecords('stops', TEST_STOPS.slice(0, 1));
+  const app = await renderAsModerator('moderation/stops/edit?stopId=chandpur');
+  app.dropNextCallableResponse();
+
+  await confirmDeletion(app);
+  await app.findByText(NETWORK_ERROR);
+  await confirmDeletion(app);
+
+  await app.findByText('Deleted');
+  expect(await readRecords('stops')).toEqual([]);
+});
+
 it('explains why a stop in use cannot be deleted, with the operator’s English name', async () => {
   await createDeparture({ operator: 'এমভি টেস্ট', operatorEn: 'MV Test' });
   const app = await renderAsModerator('moderation/stops/edit?stopId=mohonpur');
 
-  await app.press('Delete');
-  await app.press('Yes, delete');
+  await confirmDeletion(app);
 
   expect(await app.findByText(/^MV Test uses this stop/)).toBeOnTheScreen();
 });
@@ -158,9 +176,32 @@ describe('an edit that invalidates a booking', () => {
     expect((await readBooking(lateBookingId)).status).toBe('cancelled');
   });
 
+  it.each([
+    { operation: 'save', startEdit: removeQuota, expectedToast: 'Saved' },
+    {
+      operation: 'delete',
+      startEdit: confirmDeletion,
+      expectedToast: 'Deleted',
+    },
+  ])(
+    'keeps the reason for the retry when the response to $operation is lost',
+    async ({ operation, startEdit, expectedToast }) => {
+      await startEdit(app);
+      await app.fill('In your own words', 'Engine repair');
+      app.dropNextCallableResponse();
+
+      await app.press(`Cancel bookings and ${operation}`);
+      await app.findByText(NETWORK_ERROR);
+      await app.press(`Cancel bookings and ${operation}`);
+
+      await app.findByText(expectedToast);
+      expect((await readBooking(bookingId)).reason).toBe('Engine repair');
+      expect(await readRecords('notifications')).toHaveLength(1);
+    },
+  );
+
   it('cancels the booking with the reason on deletion', async () => {
-    await app.press('Delete');
-    await app.press('Yes, delete');
+    await confirmDeletion(app);
     await app.press('This service has stopped', 'radio');
 
     await app.press('Cancel bookings and delete');
