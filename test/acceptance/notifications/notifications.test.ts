@@ -35,13 +35,14 @@ function waitForUnseenCount(expectedCount: number) {
   });
 }
 
-/** Presses a control just after the connection is cut, and reconnects once the app has noticed. */
+/** Presses a control before the phone notices that its network is gone, then reconnects. */
 async function pressDuringOutage(app: TestApp, label: string) {
   const control = await app.findByLabelText(label);
   app.setBackendReachable(false);
   fireEvent.press(control);
+  app.setOnline(false);
   await app.findByText(/You are offline/);
-  app.setBackendReachable(true);
+  app.setOnline(true);
 }
 
 beforeEach(async () => {

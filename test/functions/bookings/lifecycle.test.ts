@@ -11,6 +11,7 @@ import {
 import { cancelBooking } from '../../../functions/src/bookings/partyActions';
 import { reassignDepartureBookings } from '../../../functions/src/bookings/reassignment';
 import { db } from '../../../functions/src/core/admin';
+import { notificationsFeature } from '../../../functions/src/notifications/feature';
 import type { Booking } from '../../../src/domain/bookings/booking';
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
 import type { Departure } from '../../../src/domain/schedules/schedule';
@@ -342,6 +343,7 @@ describe('a pending request for a slot', () => {
       );
 
       await purge!(provider.id, NOW);
+      await notificationsFeature.accountHooks!.purge!(provider.id, NOW);
 
       const storedJson = await readStoredJson();
       for (const text of [
