@@ -91,9 +91,9 @@ async function readAffectedBookings(
   const snapshot = await transaction.get(
     queryActiveBookings(resource).where('dates', 'array-contains', date),
   );
-  return toRecords<Booking>(snapshot)
-    .filter(booking => isBookingActive(booking, now))
-    .sort((a, b) => a.startAt - b.startAt);
+  return toRecords<Booking>(snapshot).filter(booking =>
+    isBookingActive(booking, now),
+  );
 }
 
 /** A null `reason` reopens the date. */

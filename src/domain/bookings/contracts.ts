@@ -34,7 +34,8 @@ const resourceDateSchema = z.object({
   date: isoDateSchema,
 });
 
-const affectedBookingSchema = bookingSchema.pick({
+/** A booking that a date closure or a departure's edit would cancel. */
+export const affectedBookingSchema = bookingSchema.pick({
   id: true,
   kind: true,
   requesterName: true,

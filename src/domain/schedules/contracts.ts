@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bookingSchema } from '../bookings/booking';
+import { affectedBookingSchema } from '../bookings/contracts';
 import { defineContract } from '../callables/contract';
 import { reasonSchema } from '../moderation/reason';
 import { referenceContracts } from '../reference/contracts';
@@ -19,14 +19,7 @@ const cancellationSchema = z
 
 const editResultSchema = z.object({
   /** Empty when the edit was applied. Otherwise it needs a `cancellation` of these. */
-  affectedBookings: z.array(
-    bookingSchema.pick({
-      id: true,
-      requesterName: true,
-      startAt: true,
-      seats: true,
-    }),
-  ),
+  affectedBookings: z.array(affectedBookingSchema),
 });
 
 export type Cancellation = z.infer<typeof cancellationSchema>;

@@ -172,9 +172,12 @@ describe('a departure with a future booking', () => {
     expect(affectedBookings).toEqual([
       {
         id: bookingId,
+        kind: 'launch',
         requesterName: passenger.name,
         startAt: toTimestamp(serviceDate, '21:00'),
+        endAt: toTimestamp(addDays(serviceDate, 1), '05:00'),
         seats: 1,
+        status: 'pending',
       },
     ]);
     expect(await readDeparture()).toEqual(departure);

@@ -2,7 +2,6 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/Notice';
 import { SkeletonCard } from '../../../components/SkeletonList';
-import { SummaryRow } from '../../../components/SummaryRow';
 import type { BookingResource } from '../../../domain/bookings/availability';
 import {
   closeDateContract,
@@ -15,16 +14,12 @@ import {
   useCallableQuery,
 } from '../../../hooks/useCallable';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useNow } from '../../../hooks/useNow';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { ReasonSheet } from '../../common/ReasonSheet';
-import { formatPeriod, formatRequesterName } from '../bookingText';
-import { StatusBadge } from '../card/BookingHeader';
+import { AffectedBookingRows } from '../AffectedBookingRows';
 
 function AffectedBookings({ bookings }: { bookings: AffectedBooking[] }) {
-  const formatter = useFormatter();
-  const { t } = formatter;
-  const now = useNow();
+  const { t } = useFormatter();
   if (bookings.length === 0) {
     return (
       <AppText variant="label">
@@ -37,14 +32,7 @@ function AffectedBookings({ bookings }: { bookings: AffectedBooking[] }) {
       <AppText variant="label" color="dangerText">
         {t('bookings.closedDates.affected', { count: bookings.length })}
       </AppText>
-      {bookings.map(booking => (
-        <SummaryRow
-          key={booking.id}
-          title={formatRequesterName(booking, formatter)}
-          subtitle={formatPeriod(booking, now, formatter)}
-          accessory={<StatusBadge status={booking.status} />}
-        />
-      ))}
+      <AffectedBookingRows bookings={bookings} />
     </Card>
   );
 }

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
-import { IconTile } from '../../../components/IconTile';
-import { SummaryRow } from '../../../components/SummaryRow';
 import { AppError } from '../../../domain/callables/AppError';
 import type {
   Cancellation,
   DepartureEditResult,
 } from '../../../domain/schedules/contracts';
-import { useNow } from '../../../hooks/useNow';
-import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
+import { AffectedBookingRows } from '../../bookings/AffectedBookingRows';
 import { ReasonSheet } from '../../common/ReasonSheet';
 
 export interface BlockedEdit extends DepartureEditResult {
@@ -29,8 +26,7 @@ export function CancellationSheet({
   onApplied,
   onClose,
 }: CancellationSheetProps) {
-  const { t, formatDateTime } = useFormatter();
-  const now = useNow();
+  const { t } = useFormatter();
   const [bookings, setBookings] = useState(edit.affectedBookings);
 
   async function submitReason(reason: string) {
@@ -56,19 +52,7 @@ export function CancellationSheet({
       onClose={onClose}
     >
       <Card>
-        {[...bookings]
-          .sort((a, b) => a.startAt - b.startAt)
-          .map(({ id, requesterName, startAt, seats }) => (
-            <SummaryRow
-              key={id}
-              leading={<IconTile icon="ticket" tone="red" size={36} />}
-              title={requesterName}
-              subtitle={joinDetails(
-                formatDateTime(startAt, now),
-                seats !== null && t('bookings.seats', { count: seats }),
-              )}
-            />
-          ))}
+        <AffectedBookingRows bookings={bookings} />
       </Card>
     </ReasonSheet>
   );
