@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AsyncContent } from '../../components/AsyncContent';
+import { DetailText } from '../../components/DetailText';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
@@ -65,12 +66,12 @@ function Passengers({ user, query, ...run }: PassengersProps) {
           items={searchPassengers(tickets, query).map(toBookingRow)}
           header={
             tickets.length > 0 && (
-              <AppText variant="label" color="textSecondary">
+              <DetailText variant="label" color="textSecondary">
                 {t('bookings.passengers.summary', {
                   accepted: countSeats(tickets) - pendingSeatCount,
                   pending: pendingSeatCount,
                 })}
-              </AppText>
+              </DetailText>
             )
           }
           empty={

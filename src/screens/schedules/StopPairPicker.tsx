@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Divider } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -43,7 +43,7 @@ function StopPicker({
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.picker}>
-        <Icon {...FIELD_ICONS[field]} size={18} />
+        <InlineIcon {...FIELD_ICONS[field]} size={18} />
         <Column fill>
           <AppText variant="caption" color="textCaption">
             {label}

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
@@ -16,6 +16,9 @@ import { TripBadge } from './TripBadge';
 import { TripDetails } from './TripDetails';
 import { TripTimes } from './TripTimes';
 
+/** At the default text size. With less room, the action moves below the fare. */
+const MIN_FARE_WIDTH = 110;
+
 interface DetailsToggleProps {
   trip: Trip;
   isExpanded: boolean;
@@ -26,12 +29,13 @@ interface DetailsToggleProps {
 function DetailsToggle({ trip, isExpanded, onToggle }: DetailsToggleProps) {
   const { t, formatPrice } = useFormatter();
   const { mode, fareBDT, fareClasses, stopIds } = trip.departure;
+  const flexBasis = MIN_FARE_WIDTH * useWindowDimensions().fontScale;
   const price = formatPrice(fareBDT);
   return (
     <Touchable
       aria-expanded={isExpanded}
       onPress={onToggle}
-      style={styles.toggle}
+      style={[styles.toggle, { flexBasis }]}
     >
       <Row wrap style={styles.fare}>
         <AppText variant="subheading">
@@ -41,7 +45,7 @@ function DetailsToggle({ trip, isExpanded, onToggle }: DetailsToggleProps) {
           <AppText variant="caption" color="textCaption">
             {t(`schedules.stopCount.${mode}`, { count: stopIds.length })}
           </AppText>
-          <Icon
+          <InlineIcon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
             size={14}
             color={colors.textCaption}
@@ -101,7 +105,6 @@ const styles = StyleSheet.create({
   operator: { flexShrink: 1 },
   toggle: {
     flexGrow: 1,
-    flexBasis: 110,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { InlineIcon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
+import { useIsStacked } from '../../components/useIsNarrow';
 import { colors, tones } from '../../config/theme';
 import type { Trip } from '../../domain/schedules/timetable';
 import {
@@ -16,52 +17,89 @@ import { useStopNameFormatter } from './useStops';
 
 export function TripTimes({ trip }: { trip: Trip }) {
   const formatter = useFormatter();
-  const { formatTime, formatDuration } = formatter;
   const formatStopName = useStopNameFormatter();
+  const isStacked = useIsStacked();
   const { departsAt, arrivesAt } = trip;
   const { icon, tone } = MODE_APPEARANCES[trip.departure.mode];
   const dayOffset = countDaysBetween(
     getDhakaDate(departsAt),
     getDhakaDate(arrivesAt),
   );
+  const arrivalAlign = isStacked ? undefined : 'right';
+
+  const departureTime = (
+    <AppText variant="heading" style={styles.time}>
+      {formatter.formatTime(getDhakaTime(departsAt))}
+    </AppText>
+  );
+  const origin = (
+    <AppText variant="caption" color="textCaption">
+      {formatStopName(trip.originStopId)}
+    </AppText>
+  );
+  const modeIcon = (
+    <InlineIcon name={icon} size={16} color={tones[tone].foreground} />
+  );
+  const duration = (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {formatter.formatDuration(arrivesAt - departsAt)}
+    </AppText>
+  );
+  const arrivalTime = (
+    <AppText variant="heading" align={arrivalAlign} style={styles.time}>
+      {formatter.formatTime(getDhakaTime(arrivesAt))}
+    </AppText>
+  );
+  const destination = (
+    <>
+      <AppText variant="caption" color="textCaption" align={arrivalAlign}>
+        {formatStopName(trip.destinationStopId)}
+      </AppText>
+      {dayOffset > 0 && (
+        <AppText variant="captionStrong" color="link" align={arrivalAlign}>
+          {formatDayOffset(dayOffset, formatter)}
+        </AppText>
+      )}
+    </>
+  );
+  const line = <View style={styles.line} />;
+
+  if (isStacked) {
+    return (
+      <Column gap="sm">
+        <Column>
+          {departureTime}
+          {origin}
+        </Column>
+        <Row>
+          {modeIcon}
+          {duration}
+          {line}
+        </Row>
+        <Column>
+          {arrivalTime}
+          {destination}
+        </Column>
+      </Column>
+    );
+  }
   return (
     <Column>
       <Row>
         <Row fill>
-          <AppText variant="heading" style={styles.time}>
-            {formatTime(getDhakaTime(departsAt))}
-          </AppText>
-          <View style={styles.line} />
+          {departureTime}
+          {line}
         </Row>
-        <Icon name={icon} size={16} color={tones[tone].foreground} />
+        {modeIcon}
         <Row fill>
-          <View style={styles.line} />
-          <AppText variant="heading" align="right" style={styles.time}>
-            {formatTime(getDhakaTime(arrivesAt))}
-          </AppText>
+          {line}
+          {arrivalTime}
         </Row>
       </Row>
       <Row align="flex-start" gap="xs">
-        <Column fill>
-          <AppText variant="caption" color="textCaption">
-            {formatStopName(trip.originStopId)}
-          </AppText>
-        </Column>
-        <Column style={styles.duration}>
-          <AppText variant="caption" color="textSecondary" align="center">
-            {formatDuration(arrivesAt - departsAt)}
-          </AppText>
-        </Column>
-        <Column fill>
-          <AppText variant="caption" color="textCaption" align="right">
-            {formatStopName(trip.destinationStopId)}
-          </AppText>
-          {dayOffset > 0 && (
-            <AppText variant="captionStrong" color="link" align="right">
-              {formatDayOffset(dayOffset, formatter)}
-            </AppText>
-          )}
-        </Column>
+        <Column fill>{origin}</Column>
+        <Column style={styles.duration}>{duration}</Column>
+        <Column fill>{destination}</Column>
       </Row>
     </Column>
   );

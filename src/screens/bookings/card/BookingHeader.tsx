@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
+import { DetailText } from '../../../components/DetailText';
 import { IconTile } from '../../../components/IconTile';
 import { Column, Row } from '../../../components/Layout';
 import type { Tone } from '../../../config/theme';
@@ -83,13 +84,13 @@ export function BookingHeader({ booking, viewer }: BookingProps) {
           </AppText>
           <StatusBadge status={getCurrentStatus(booking, now)} />
         </Row>
-        <AppText variant="captionStrong" color="textSecondary">
+        <DetailText variant="captionStrong" color="textSecondary">
           {formatPeriod(booking, now, formatter)}
-        </AppText>
+        </DetailText>
         {!!details && (
-          <AppText variant="caption" color="textCaption">
+          <DetailText variant="caption" color="textCaption">
             {details}
-          </AppText>
+          </DetailText>
         )}
       </Column>
     </Row>

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, COMPACT_FONT_SCALE } from '../../../components/AppText';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { IconText } from '../../../components/IconText';
 import { Column } from '../../../components/Layout';
+import { useIsStacked } from '../../../components/useIsNarrow';
 import { spacing } from '../../../config/theme';
 import type { Slot } from '../../../domain/bookings/availability';
 import { getDhakaTime } from '../../../domain/time/dhakaTime';
@@ -42,7 +43,7 @@ interface SlotTileProps {
 
 function SlotTile({ slot, periodName, isSelected, onPress }: SlotTileProps) {
   const { formatDigits } = useFormatter();
-  const isTextLarge = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isTextLarge = useIsStacked();
   const time = formatDigits(toTwelveHourTime(slot.startAt));
   // The hold on the selected slot may be the user's own, from a request whose response was lost.
   const isDisabled = slot.isTaken && !isSelected;
