@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { AppError } from '../domain/callables/AppError';
+import { AppError, type ErrorParams } from '../domain/callables/AppError';
 import { getArea, type AreaId } from '../domain/geo/areas';
 import {
   getLocalizedName,
@@ -22,11 +22,24 @@ export function joinDetails(
 
 /** Returns `t` and every function that turns a stored value into text in `language`. */
 export function createFormatter(t: TFunction, language: Language) {
+  /** Replaces a param such as `operator` with `operatorEn` in English. */
+  function localizeParams(params: ErrorParams): ErrorParams {
+    return Object.fromEntries(
+      Object.entries(params).map(([name, value]) => [
+        name,
+        (language === 'en' && params[`${name}En`]) || value,
+      ]),
+    );
+  }
+
   function formatError(error: unknown): string {
     const defaultValue = t('errors.common.unexpected');
     // `defaultValue` covers a code that was added to the server after this release.
     return error instanceof AppError
-      ? t(`errors.${error.code}`, { ...error.params, defaultValue })
+      ? t(`errors.${error.code}`, {
+          ...localizeParams(error.params),
+          defaultValue,
+        })
       : defaultValue;
   }
 

@@ -1,7 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/callables/AppError';
 import type { Departure } from '../../../src/domain/schedules/schedule';
-import { getLocalizedText } from '../../../src/domain/text/language';
 import { db } from '../core/admin';
 import { toRecords } from '../core/documents';
 import { defineEditorCallables } from '../reference/editorCallables';
@@ -23,7 +22,7 @@ async function assertStopUnused(
     throw new AppError(
       'schedules.stopInUse',
       `departure ${departure.id} references stop ${stopId}`,
-      { operator, operatorEn: getLocalizedText(operator, operatorEn, 'en') },
+      { operator, operatorEn },
     );
   }
 }

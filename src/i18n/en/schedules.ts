@@ -122,7 +122,7 @@ export const schedules = {
   },
   errors: {
     stopInUse:
-      '{{operatorEn}} uses this stop. Remove the stop from its departures first.',
+      '{{operator}} uses this stop. Remove the stop from its departures first.',
     unknownStop:
       'One of the stops was deleted or changed. Choose the stops again.',
     managerNotFound:

@@ -30,7 +30,7 @@ it('refuses to delete a stop in use, and names the operator', async () => {
     deleteStop.run({ id: usedStop.id }, moderator.id, now),
   ).rejects.toMatchObject({
     code: 'schedules.stopInUse',
-    params: { operator: 'MV Test', operatorEn: 'MV Test' },
+    params: { operator: 'MV Test' },
   });
 });
 
