@@ -7,6 +7,7 @@ function getDate(dayOffset: number): string {
 }
 
 const DOCTOR_PATH = 'listings/doctor-nusrat-jahan/book';
+const SERVICE_PATH = 'listings/electrician-mayer-doa/book';
 const INBOX_PATH = 'activity?tab=inbox';
 const RUN_PATH = `launch-padma-tara/${getDate(3)}`;
 const TICKET_PATH = `tickets/${RUN_PATH}/launch-chandpur/launch-sadarghat`;
@@ -28,7 +29,6 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'request-offline', path: DOCTOR_PATH, network: 'offline' },
-  { name: 'request-loading', path: DOCTOR_PATH, network: 'stalled' },
   { name: 'request-error', path: DOCTOR_PATH, network: 'unreachable' },
   { name: 'request-unavailable', path: 'listings/land-baburhat/book' },
   {
@@ -43,7 +43,15 @@ export const scenes: Scene[] = [
   { name: 'request-rental', path: 'listings/rental-meghna-car/book' },
   {
     name: 'request-service',
-    path: 'listings/electrician-mayer-doa/book',
+    path: SERVICE_PATH,
+  },
+  {
+    name: 'request-discard',
+    path: SERVICE_PATH,
+    async act({ fill, press, t }) {
+      await fill(t('bookings.request.note'), 'রান্নাঘরের ফ্যান ঘুরছে না।');
+      await press(t('common.back'));
+    },
   },
   {
     name: 'ticket',
@@ -53,6 +61,11 @@ export const scenes: Scene[] = [
   {
     name: 'ticket-part-route',
     path: `tickets/${RUN_PATH}/launch-mohonpur/launch-sadarghat`,
+    act: ({ press, t }) => press(t('bookings.ticket.addSeat')),
+  },
+  {
+    name: 'ticket-closed-date',
+    path: `tickets/launch-meghna-rani/${getDate(5)}/launch-chandpur/launch-sadarghat`,
   },
   {
     name: 'ticket-refused',
@@ -130,6 +143,16 @@ export const scenes: Scene[] = [
     act: ({ press, t }) => press(t('bookings.inbox.filters.accepted'), 'radio'),
   },
   {
+    name: 'inbox-cancel-without-reason',
+    path: INBOX_PATH,
+    login: 'provider',
+    async act({ press, t }) {
+      await press(t('bookings.inbox.filters.accepted'), 'radio');
+      await press(t('bookings.cancel.action'));
+      await press(t('bookings.cancel.confirm'));
+    },
+  },
+  {
     name: 'inbox-earlier',
     path: INBOX_PATH,
     login: 'provider',
@@ -167,6 +190,13 @@ export const scenes: Scene[] = [
     name: 'closed-dates-empty',
     path: 'closed-dates?listingId=hotel-river-view',
     login: 'provider',
+  },
+  {
+    name: 'closed-dates-unaffected',
+    path: 'closed-dates?listingId=hotel-river-view',
+    login: 'provider',
+    device: { pickedDates: [getDate(20)] },
+    act: ({ press, t }) => press(t('bookings.closedDates.add')),
   },
   {
     name: 'closed-dates-affected',

@@ -44,22 +44,42 @@ async function confirmDeletion({ press, t }: SceneContext) {
 }
 
 /** The cache entry keeps its header, so the app downloads no replacement. */
-function restartWithoutDepartures({ page }: SceneContext) {
-  return page.evaluate(path => {
-    const storageItems = Object.fromEntries(
-      Object.entries<string>(localStorage).map(([key, entry]) => [
-        key,
-        key.startsWith('cache:departures:')
-          ? entry.replace(/\n.*/, '\n[]')
-          : entry,
-      ]),
-    );
-    return window.restartPreview({ path, device: {}, storageItems });
-  }, BUS_PATH);
+function restartWithoutDepartures({ page, language }: SceneContext) {
+  const preferences = JSON.stringify({ version: 1, state: { language } });
+  return page.evaluate(
+    setup => {
+      const storageItems = Object.fromEntries(
+        Object.entries<string>(localStorage).map(([key, entry]) => [
+          key,
+          key.startsWith('cache:departures:')
+            ? entry.replace(/\n.*/, '\n[]')
+            : entry,
+        ]),
+      );
+      return window.restartPreview({
+        path: setup.path,
+        device: {},
+        storageItems: { ...storageItems, preferences: setup.preferences },
+      });
+    },
+    { path: BUS_PATH, preferences },
+  );
 }
 
 export const scenes: Scene[] = [
   { name: 'launch', path: LAUNCH_PATH, device: morning },
+  {
+    name: 'later-date',
+    path: LAUNCH_PATH,
+    device: { pickedDates: [addDays(today, 10)] },
+    act: ({ press, t }) => press(t('schedules.pickDate')),
+  },
+  {
+    name: 'after-midnight',
+    path: LAUNCH_PATH,
+    device: morning,
+    act: ({ scrollToEnd }) => scrollToEnd(),
+  },
   {
     name: 'departed',
     path: LAUNCH_PATH,
@@ -141,10 +161,22 @@ export const scenes: Scene[] = [
     act: ({ press, t }) => press(t('schedules.form.addStop')),
   },
   {
+    name: 'editor-departure-fares',
+    path: EDITOR_PATH,
+    login: 'moderator',
+    act: ({ fill, t }) => fill(t('schedules.form.fare'), '200'),
+  },
+  {
     name: 'editor-departure-booking',
     path: EDITOR_PATH,
     login: 'moderator',
     act: ({ scrollToEnd }) => scrollToEnd(),
+  },
+  {
+    name: 'editor-departure-delete',
+    path: EDITOR_PATH,
+    login: 'moderator',
+    act: ({ press, t }) => press(t('common.delete')),
   },
   {
     // The launch's sample bookings block the deletion.
