@@ -1,21 +1,5 @@
-import { STARTER_CATEGORIES } from '../../../src/domain/categories/starterCategories';
+import { EMPTY_DISTRICT } from '../emptyDistrict';
 import type { Scene } from '../scene';
-
-function createCacheEntry(payload: unknown): string {
-  const header = { formatVersion: 1, version: 0, cachedAt: Date.now() };
-  return `${JSON.stringify(header)}\n${JSON.stringify(payload)}`;
-}
-
-/** A district that has its categories and nothing else. The stalled network keeps the sample data out. */
-const EMPTY_DISTRICT: Partial<Scene> = {
-  network: 'stalled',
-  storageItems: {
-    'cache:categories': createCacheEntry(['all']),
-    'cache:categories:all': createCacheEntry(STARTER_CATEGORIES),
-    'cache:emergencyContacts': createCacheEntry([]),
-    'cache:listingIndex': createCacheEntry([]),
-  },
-};
 
 export const scenes: Scene[] = [
   { name: 'home', path: '' },

@@ -5,6 +5,7 @@ import {
   toTimestamp,
   type ClockTime,
 } from '../../../src/domain/time/dhakaTime';
+import { EMPTY_DISTRICT } from '../emptyDistrict';
 import type { Scene, SceneContext } from '../scene';
 
 const FRIDAY = 5;
@@ -41,29 +42,6 @@ async function selectStop(
 async function confirmDeletion({ press, t }: SceneContext) {
   await press(t('common.delete'));
   await press(t('moderation.editor.confirmDelete'));
-}
-
-/** The cache entry keeps its header, so the app downloads no replacement. */
-function restartWithoutDepartures({ page, language }: SceneContext) {
-  const preferences = JSON.stringify({ version: 1, state: { language } });
-  return page.evaluate(
-    setup => {
-      const storageItems = Object.fromEntries(
-        Object.entries<string>(localStorage).map(([key, entry]) => [
-          key,
-          key.startsWith('cache:departures:')
-            ? entry.replace(/\n.*/, '\n[]')
-            : entry,
-        ]),
-      );
-      return window.restartPreview({
-        path: setup.path,
-        device: {},
-        storageItems: { ...storageItems, preferences: setup.preferences },
-      });
-    },
-    { path: BUS_PATH, preferences },
-  );
 }
 
 export const scenes: Scene[] = [
@@ -125,7 +103,7 @@ export const scenes: Scene[] = [
     device: morning,
     network: 'offline',
   },
-  { name: 'no-timetable', path: BUS_PATH, act: restartWithoutDepartures },
+  { name: 'no-timetable', path: BUS_PATH, ...EMPTY_DISTRICT },
   { name: 'loading', path: 'schedules', network: 'stalled' },
   { name: 'error', path: 'schedules', network: 'unreachable' },
   {
