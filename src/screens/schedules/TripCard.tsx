@@ -17,7 +17,7 @@ import { TripDetails } from './TripDetails';
 import { TripTimes } from './TripTimes';
 
 /** At the default text size. With less room, the action moves below the fare. */
-const MIN_FARE_WIDTH = 110;
+const MIN_FARE_WIDTH = 90;
 
 interface DetailsToggleProps {
   trip: Trip;
