@@ -122,8 +122,15 @@ service cloud.firestore {
           || (thread.kind == 'support' && hasRole('support'));
       }
 
+      // A suspended account appeals in its own support thread.
+      function isAppeal(thread) {
+        return thread.kind == 'support'
+          && isUser(thread.residentId)
+          && getCaller().accountState == 'suspended';
+      }
+
       function canSend(thread) {
-        return isActive()
+        return (isActive() || isAppeal(thread))
           && isParticipant(thread)
           && !thread.isClosed
           && thread.blockerIds.size() == 0;
@@ -157,7 +164,7 @@ service cloud.firestore {
         allow read: if isParticipant(getThread());
         allow create, update: if canSend(getThread())
           && isOwnPresence(uid, getCallerSide(getThread()));
-        allow delete: if isUser(uid) && isActive();
+        allow delete: if isUser(uid) && getCaller().accountState != 'deleting';
       }
     }
 

@@ -15,6 +15,8 @@ export interface Callers {
   anyone: User | null;
   /** Any valid token, even without an active account: sign-up and account deletion. */
   token: { id: string };
+  /** An active or a suspended account: appealing to Support. */
+  registered: User;
   account: User;
   confirmedPhone: UserWithPhone;
   moderator: User;
@@ -36,14 +38,23 @@ function requireUid(uid: string | null): string {
 }
 
 /** Reads the user document, because a token outlives a suspension or deletion by an hour. */
-async function requireActiveUser(uid: string | null): Promise<User> {
+async function requireRegisteredUser(uid: string | null): Promise<User> {
   const user = await readUser(requireUid(uid));
-  if (user?.accountState === 'suspended') {
-    throw new AppError('common.accountSuspended', 'accountState is suspended');
-  }
-  if (user?.accountState !== 'active') {
+  if (!user || user.accountState === 'deleting') {
     throw new AppError('common.signInRequired', 'caller has no active account');
   }
+  return user;
+}
+
+export function assertNotSuspended({ accountState }: User): void {
+  if (accountState === 'suspended') {
+    throw new AppError('common.accountSuspended', 'accountState is suspended');
+  }
+}
+
+async function requireActiveUser(uid: string | null): Promise<User> {
+  const user = await requireRegisteredUser(uid);
+  assertNotSuspended(user);
   return user;
 }
 
@@ -78,6 +89,7 @@ const callerResolvers: {
 } = {
   anyone: findActiveUser,
   token: async uid => ({ id: requireUid(uid) }),
+  registered: requireRegisteredUser,
   account: requireActiveUser,
   confirmedPhone: requireConfirmedPhone,
   moderator: uid => requireRole(uid, 'moderator'),

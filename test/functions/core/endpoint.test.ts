@@ -18,6 +18,11 @@ const guest = {
   user: null,
   expectedCode: 'common.signInRequired',
 };
+const deletingAccount: WrongCaller = {
+  description: 'an account being deleted',
+  user: { accountState: 'deleting' },
+  expectedCode: 'common.signInRequired',
+};
 const inactiveCallers: WrongCaller[] = [
   guest,
   {
@@ -25,11 +30,7 @@ const inactiveCallers: WrongCaller[] = [
     user: { accountState: 'suspended' },
     expectedCode: 'common.accountSuspended',
   },
-  {
-    description: 'an account being deleted',
-    user: { accountState: 'deleting' },
-    expectedCode: 'common.signInRequired',
-  },
+  deletingAccount,
 ];
 
 function createWrongRole(role: User['role']): WrongCaller {
@@ -43,6 +44,7 @@ function createWrongRole(role: User['role']): WrongCaller {
 const WRONG_CALLERS: Record<Access, WrongCaller[]> = {
   anyone: [],
   token: [guest],
+  registered: [guest, deletingAccount],
   account: inactiveCallers,
   confirmedPhone: [
     ...inactiveCallers,
