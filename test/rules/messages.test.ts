@@ -2,6 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
   collectionGroup,
+  deleteDoc,
   doc,
   getDocs,
   query,
@@ -177,6 +178,40 @@ describe('creating a message', () => {
       );
     },
   );
+});
+
+describe('a suspended account in a support thread', () => {
+  const messagePath = 'threads/support/messages/message';
+  const supportMessage = { ...residentMessage, threadId: 'support' };
+
+  beforeEach(() =>
+    seedDocuments({
+      ...relatedDocuments,
+      'users/resident': { accountState: 'suspended' },
+      'users/owner': { accountState: 'suspended' },
+    }),
+  );
+
+  it('can create a message in its own', async () => {
+    await assertSucceeds(writeAsResident(messagePath, supportMessage));
+  });
+
+  it('can write and delete its presence in its own', async () => {
+    const path = 'threads/support/presence/resident';
+
+    await assertSucceeds(writeAsResident(path, residentPresence));
+    await assertSucceeds(deleteDoc(doc(getFirestoreAs('resident'), path)));
+  });
+
+  it("cannot create a message in another account's", async () => {
+    await assertFails(
+      setDoc(doc(getFirestoreAs('owner'), messagePath), {
+        ...supportMessage,
+        senderId: 'owner',
+        senderSide: 'responder',
+      }),
+    );
+  });
 });
 
 describe('writing presence', () => {

@@ -3,11 +3,15 @@ import { deleteBlocksOfAccount } from '../blocks/records';
 import { db } from '../core/admin';
 import { deleteDocuments, readPages, requireRecord } from '../core/documents';
 import { deleteNotificationsAbout } from '../notifications/records';
-import { getMessageCollection, threadCollection } from './records';
+import {
+  getMessageCollection,
+  getPresenceCollection,
+  threadCollection,
+} from './records';
 import { syncThread } from './syncThread';
 
 /** The fields that identify each member. A listing's title is often its owner's name. */
-const ANONYMISED_FIELDS = {
+export const ANONYMISED_FIELDS = {
   residentId: { residentId: null, residentName: '' },
   providerId: {
     providerId: null,
@@ -36,10 +40,9 @@ export async function deletePresence(uid: string): Promise<void> {
 
 /** Deletes the thread document last, so that an interrupted purge finds it again. */
 async function deleteThread(threadId: string): Promise<void> {
-  const reference = threadCollection.doc(threadId);
   await deleteDocuments(getMessageCollection(threadId));
-  await deleteDocuments(reference.collection('presence'));
-  await reference.delete();
+  await deleteDocuments(getPresenceCollection(threadId));
+  await threadCollection.doc(threadId).delete();
 }
 
 /** Keeps the thread, closed and anonymised, only while it holds another member's messages. */

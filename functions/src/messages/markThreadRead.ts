@@ -9,7 +9,7 @@ import { syncThread } from './syncThread';
 
 export const markThreadRead = defineCallable(
   markThreadReadContract,
-  'account',
+  'registered',
   async ({ threadId }, { caller, now }) => {
     const thread = await requireThread(threadId, caller);
     const side = getThreadSide(thread, caller.id);

@@ -12,11 +12,13 @@ import {
   type ThreadSubject,
 } from '../../../src/domain/messages/thread';
 import { hasBlockBetween } from '../blocks/records';
+import { assertNotSuspended } from '../core/access';
 import { db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { toRecord } from '../core/documents';
 import { createScopedId } from '../core/hashes';
 import { consumeQuota, type Quota } from '../core/quotas';
+import { listingCollection } from '../listingIndex/publisher';
 import { threadCollection } from './records';
 
 const THREAD_QUOTA: Quota = { name: 'threads', limit: 20, window: 'day' };
@@ -27,7 +29,7 @@ async function requireListingSubject(
   caller: User,
 ): Promise<ThreadSubject> {
   const listing = toRecord<Listing>(
-    await transaction.get(db.collection('listings').doc(listingId)),
+    await transaction.get(listingCollection.doc(listingId)),
   );
   if (
     !listing?.ownerId ||
@@ -44,8 +46,11 @@ async function requireListingSubject(
 
 export const openThread = defineCallable(
   openThreadContract,
-  'account',
+  'registered',
   async ({ listingId }, { caller, now }) => {
+    if (listingId !== null) {
+      assertNotSuspended(caller);
+    }
     const threadId = createScopedId(
       caller.id,
       listingId === null ? 'support' : `listing:${listingId}`,

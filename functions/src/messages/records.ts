@@ -14,6 +14,10 @@ export function getMessageCollection(threadId: string) {
   return threadCollection.doc(threadId).collection('messages');
 }
 
+export function getPresenceCollection(threadId: string) {
+  return threadCollection.doc(threadId).collection('presence');
+}
+
 export function getUnreadQuery(threadId: string, readerSide: ThreadSide) {
   return getMessageCollection(threadId)
     .where('senderSide', '==', getOppositeSide(readerSide))

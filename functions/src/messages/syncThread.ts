@@ -20,6 +20,7 @@ import { toRecord, toRecords } from '../core/documents';
 import { addNotification } from '../notifications/records';
 import {
   getMessageCollection,
+  getPresenceCollection,
   getUnreadQuery,
   threadCollection,
 } from './records';
@@ -57,7 +58,7 @@ async function isViewingThread(
   now: number,
 ): Promise<boolean> {
   const presence = toRecord<Presence>(
-    await threadCollection.doc(threadId).collection('presence').doc(uid).get(),
+    await getPresenceCollection(threadId).doc(uid).get(),
   );
   return !!presence && now - presence.updatedAt < ONLINE_TIMEOUT_MS;
 }

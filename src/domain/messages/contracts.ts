@@ -7,7 +7,8 @@ const threadReferenceSchema = z.object({ threadId: documentIdSchema });
 
 /**
  * Returns the caller's thread about a listing, or with support when `listingId`
- * is null, and creates it if needed. Fails with `messages.unavailable`.
+ * is null, and creates it if needed. Fails with `messages.unavailable`. A
+ * suspended account can open only its support thread.
  */
 export const openThreadContract = defineContract({
   name: 'openThread',

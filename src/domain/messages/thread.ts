@@ -107,7 +107,7 @@ export function getSendRestriction(
   thread: Thread | null,
   user: Pick<User, 'id' | 'accountState'>,
 ): SendRestriction | null {
-  if (user.accountState !== 'active') {
+  if (user.accountState === 'suspended' && subject.kind === 'direct') {
     return 'suspended';
   }
   if (!thread) {

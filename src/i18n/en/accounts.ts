@@ -92,7 +92,8 @@ export const accounts = {
     saved: 'Your profile is saved',
     phoneVerified: 'Verified number',
     suspended:
-      'Your account is suspended. Your listings and profiles are hidden, and you cannot post, book or send messages.',
+      'Your account is suspended. Your listings and profiles are hidden, and you cannot post, book or message anyone but Support.',
+    appeal: 'Appeal to Support',
     guest: {
       title: 'Do more with an account',
       message: 'Book, post, send messages and give blood.',

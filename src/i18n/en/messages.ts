@@ -40,7 +40,7 @@ export const messages = {
     message: 'Its text will be removed from this phone.',
   },
   restrictions: {
-    suspended: 'Your account is suspended, so you cannot send messages.',
+    suspended: 'Your account is suspended, so you can write only to Support.',
     ownListing: 'This is your own listing, so you cannot message it.',
     blockedByUser: 'You blocked this person. Neither of you can send messages.',
     unavailable: 'You can no longer send messages in this conversation.',

@@ -6,6 +6,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { spacing } from '../../config/theme';
 import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { AccountMenu } from './profile/AccountMenu';
 import { ContentMenu } from './profile/ContentMenu';
@@ -16,6 +17,7 @@ import { StaffMenu } from './profile/StaffMenu';
 
 export function ProfileScreen() {
   const { t } = useFormatter();
+  const navigation = useAppNavigation();
   const session = useSession();
   const { user } = session;
   return (
@@ -28,6 +30,10 @@ export function ProfileScreen() {
               isError
               icon="ban"
               message={t('accounts.profile.suspended')}
+              action={{
+                label: t('accounts.profile.appeal'),
+                onPress: () => navigation.navigate('SupportChat'),
+              }}
             />
           )}
           {user && user.role !== 'resident' && <StaffMenu role={user.role} />}

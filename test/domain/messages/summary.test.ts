@@ -118,9 +118,18 @@ describe('getSendRestriction', () => {
     expect(getSendRestriction(directThread, null, provider)).toBe('ownListing');
   });
 
-  it('returns suspended for a suspended account', () => {
-    const user = { ...resident, accountState: 'suspended' } as const;
+  it.each([
+    ['suspended', 'direct'],
+    [null, 'support'],
+  ] as const)(
+    'returns %s for a suspended account in a %s thread',
+    (expectedRestriction, kind) => {
+      const thread = { ...directThread, kind };
+      const user = { ...resident, accountState: 'suspended' } as const;
 
-    expect(getSendRestriction(SUPPORT_SUBJECT, null, user)).toBe('suspended');
-  });
+      expect(getSendRestriction(thread, thread, user)).toBe(
+        expectedRestriction,
+      );
+    },
+  );
 });

@@ -5,7 +5,11 @@ import { syncThread } from '../../../functions/src/messages/syncThread';
 import type { Listing } from '../../../src/domain/listings/listing';
 import type { Thread } from '../../../src/domain/messages/thread';
 import { buildListing, createListing } from '../../fixtures/directory';
-import { deleteRecord, readRecords } from '../../fixtures/documents';
+import {
+  deleteRecord,
+  readRecords,
+  writeRecord,
+} from '../../fixtures/documents';
 import {
   createPresence,
   createThread,
@@ -78,6 +82,15 @@ describe('openThread', () => {
 
     await expect(openAsResident(id)).rejects.toMatchObject({
       code: 'messages.unavailable',
+    });
+  });
+
+  it('rejects a listing thread of a suspended account', async () => {
+    await createListing(listing);
+    await writeRecord(`users/${resident.id}`, { accountState: 'suspended' });
+
+    await expect(openAsResident(listing.id)).rejects.toMatchObject({
+      code: 'common.accountSuspended',
     });
   });
 
@@ -199,6 +212,14 @@ describe('markThreadRead', () => {
       unreadCounts: { resident: 1, responder: 0 },
       unreadMemberIds: [resident.id],
     });
+  });
+
+  it('clears the unread count of a suspended account', async () => {
+    await writeRecord(`users/${resident.id}`, { accountState: 'suspended' });
+
+    await markReadAs(resident);
+
+    expect((await readThread(thread.id))?.unreadCounts.resident).toBe(0);
   });
 
   it('rejects an agent in a direct thread', async () => {
