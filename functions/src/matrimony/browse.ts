@@ -43,7 +43,7 @@ export const browseMembers = defineCallable(
   browseMembersContract,
   'account',
   ({ cursor, ...filter }, { caller }) =>
-    readAsMember(caller.id, async transaction => {
+    readAsMember(caller.id, async (transaction, viewer) => {
       const page = await readResultPage<MatrimonyProfile>(
         createProfileQueries(filter),
         {
@@ -55,7 +55,7 @@ export const browseMembers = defineCallable(
       );
       return {
         ...page,
-        items: await toVisibleMembers(transaction, page.items, caller.id),
+        items: await toVisibleMembers(transaction, page.items, viewer),
       };
     }),
 );
@@ -64,13 +64,9 @@ export const getMember = defineCallable(
   getMemberContract,
   'account',
   ({ memberId }, { caller }) =>
-    readAsMember(caller.id, async transaction => {
+    readAsMember(caller.id, async (transaction, viewer) => {
       const profile = await findProfileByPublicId(transaction, memberId);
-      const [member] = await toVisibleMembers(
-        transaction,
-        [profile],
-        caller.id,
-      );
+      const [member] = await toVisibleMembers(transaction, [profile], viewer);
       return member ?? null;
     }),
 );

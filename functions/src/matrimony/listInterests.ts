@@ -32,7 +32,7 @@ export const listInterests = defineCallable(
   listInterestsContract,
   'account',
   ({ list, cursor }, { caller }) =>
-    readAsMember(caller.id, async transaction => {
+    readAsMember(caller.id, async (transaction, viewer) => {
       const page = await readResultPage<Interest>(
         [createListQuery(list, caller.id)],
         {
@@ -49,7 +49,7 @@ export const listInterests = defineCallable(
       );
       return {
         ...page,
-        items: await toVisibleMembers(transaction, profiles, caller.id),
+        items: await toVisibleMembers(transaction, profiles, viewer),
       };
     }),
 );

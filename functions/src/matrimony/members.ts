@@ -43,13 +43,15 @@ export async function readInterestPair(
 
 export async function toMember(
   profile: MatrimonyProfile,
+  viewer: MatrimonyProfile,
   pair: InterestPair,
 ): Promise<Member> {
   const relationship = getRelationship(pair);
-  const isAccepted = relationship === 'accepted';
+  // The other member cannot see a hidden viewer, and so could not withdraw or block.
+  const isContactShared = relationship === 'accepted' && viewer.isListed;
   const isPhotoWithheld =
-    profile.photo !== null && !profile.isPhotoPublic && !isAccepted;
-  const user = isAccepted ? await readUser(profile.userId) : null;
+    profile.photo !== null && !profile.isPhotoPublic && !isContactShared;
+  const user = isContactShared ? await readUser(profile.userId) : null;
   return {
     id: profile.publicId,
     displayName: profile.displayName,
@@ -70,14 +72,15 @@ export async function toMember(
 export async function toVisibleMembers(
   transaction: Transaction,
   profiles: (MatrimonyProfile | null)[],
-  viewerId: string,
+  viewer: MatrimonyProfile,
 ): Promise<Member[]> {
   const members = await Promise.all(
     profiles.map(async profile =>
-      profile && (await isVisibleTo(transaction, profile, viewerId))
+      profile && (await isVisibleTo(transaction, profile, viewer.userId))
         ? toMember(
             profile,
-            await readInterestPair(transaction, viewerId, profile.userId),
+            viewer,
+            await readInterestPair(transaction, viewer.userId, profile.userId),
           )
         : null,
     ),
@@ -88,13 +91,11 @@ export async function toVisibleMembers(
 /** Runs `read` in a read-only transaction, or throws when the viewer has no profile. */
 export function readAsMember<Result>(
   viewerId: string,
-  read: (transaction: Transaction) => Promise<Result>,
+  read: (transaction: Transaction, viewer: MatrimonyProfile) => Promise<Result>,
 ): Promise<Result> {
   return db.runTransaction(
-    async transaction => {
-      await requireOwnProfile(transaction, viewerId);
-      return read(transaction);
-    },
+    async transaction =>
+      read(transaction, await requireOwnProfile(transaction, viewerId)),
     { readOnly: true },
   );
 }

@@ -104,7 +104,7 @@ export const updateInterest = defineCallable(
           updatedAt: now,
         });
       }
-      return toMember(profile, next);
+      return toMember(profile, ownProfile, next);
     }, TRANSACTION_OPTIONS),
 );
 

@@ -101,6 +101,7 @@ export const matrimony: typeof english = {
   member: {
     nameAndAge: '{{name}}, {{age}}',
     about: 'নিজের সম্পর্কে',
+    phoneWithheld: 'নম্বর দেখতে আপনার বায়োডাটা চালু করুন।',
     photoWithheld: 'দুজনেই রাজি হলে ছবি দেখতে পাবেন।',
     unavailable: 'এই বায়োডাটা এখন দেখা যাচ্ছে না',
   },
@@ -136,7 +137,7 @@ export const matrimony: typeof english = {
   },
   form: {
     title: 'আমার বায়োডাটা',
-    gender: 'আপনি পাত্র না পাত্রী',
+    gender: 'আপনি পাত্র, নাকি পাত্রী?',
     displayName: 'যে নাম দেখাতে চান',
     displayNameHint: 'ডাকনাম দিলেও চলবে।',
     birthDate: 'জন্মতারিখ',
@@ -150,7 +151,7 @@ export const matrimony: typeof english = {
     isPhotoPublicHint: 'বন্ধ থাকলে শুধু দুজনে রাজি হওয়ার পর দেখা যাবে।',
     visible: 'আমার বায়োডাটা দেখান',
     visibleHint:
-      'বন্ধ থাকলে কেউ আপনার বায়োডাটা বা নম্বর দেখবেন না, আগে রাজি হয়ে থাকলেও না।',
+      'বন্ধ থাকলে কেউ আপনার বায়োডাটা বা নম্বর দেখবেন না, আপনিও কারও নম্বর দেখবেন না।',
   },
   deletion: {
     action: 'বায়োডাটা মুছে ফেলুন',

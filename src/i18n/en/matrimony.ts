@@ -104,6 +104,7 @@ export const matrimony = {
   member: {
     nameAndAge: '{{name}}, {{age}}',
     about: 'About',
+    phoneWithheld: 'Show your profile to see this number.',
     photoWithheld: 'The photo is shown once an interest is accepted.',
     unavailable: 'This profile is not available',
   },
@@ -154,7 +155,7 @@ export const matrimony = {
     isPhotoPublicHint: 'When off, it shows only after an interest is accepted.',
     visible: 'Show my profile',
     visibleHint:
-      'When off, nobody sees your profile or number, even after acceptance.',
+      'When off, nobody sees your profile, and no numbers are shared, even after acceptance.',
   },
   deletion: {
     action: 'Delete matrimony profile',

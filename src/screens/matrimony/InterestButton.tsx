@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import type { Member } from '../../domain/matrimony/contracts';
 import type { InterestAction } from '../../domain/matrimony/interest';
-import { useDialogs } from '../../hooks/useDialogs';
+import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useInterestMutation } from './useInterestMutation';
@@ -22,25 +22,22 @@ export function InterestButton({
 }) {
   const { t } = useFormatter();
   const isOnline = useIsOnline();
-  const { requestConfirmation } = useDialogs();
-  const mutation = useInterestMutation(t(`matrimony.interest.${action}.done`));
+  const { performAction, isPending } = useAction(
+    useInterestMutation(),
+    t(`matrimony.interest.${action}.done`),
+  );
   const label = t(`matrimony.interest.${action}.action`);
-
-  async function performAction() {
-    const isConfirmed =
-      action === 'send' ||
-      (await requestConfirmation({
-        title: t(`matrimony.interest.${action}.title`),
-        message: t(`matrimony.interest.${action}.message`, {
-          name: member.displayName,
-        }),
-        confirmLabel: t(`matrimony.interest.${action}.confirm`),
-        isDestructive: action !== 'accept',
-      }));
-    if (isConfirmed) {
-      mutation.mutate({ memberId: member.id, action });
-    }
-  }
+  const confirmation =
+    action === 'send'
+      ? undefined
+      : {
+          title: t(`matrimony.interest.${action}.title`),
+          message: t(`matrimony.interest.${action}.message`, {
+            name: member.displayName,
+          }),
+          confirmLabel: t(`matrimony.interest.${action}.confirm`),
+          isDestructive: action !== 'accept',
+        };
 
   return (
     <Button
@@ -48,9 +45,11 @@ export function InterestButton({
       label={label}
       accessibilityLabel={`${label}: ${member.displayName}`}
       isCompact
-      isLoading={mutation.isPending}
+      isLoading={isPending}
       isDisabled={!isOnline}
-      onPress={performAction}
+      onPress={() =>
+        performAction({ memberId: member.id, action }, confirmation)
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconText } from '../../components/IconText';
@@ -8,16 +8,20 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { CallButton } from '../common/CallButton';
 import { InterestButton } from './InterestButton';
 
+/** At the default text size. With less room, the button moves below the hint. */
+const MIN_HINT_WIDTH = 115;
+
 /** The state of the interest between the user and `member`, with its next step. */
 export function InterestControls({ member }: { member: Member }) {
   const { t, formatPhone } = useFormatter();
+  const flexBasis = MIN_HINT_WIDTH * useWindowDimensions().fontScale;
   const statusText = t(`matrimony.relationships.${member.relationship}`);
 
   switch (member.relationship) {
     case 'none':
       return (
         <Row wrap justify="flex-end">
-          <View style={styles.hint}>
+          <View style={[styles.hint, { flexBasis }]}>
             <IconText
               icon="lock-closed"
               variant="caption"
@@ -52,22 +56,31 @@ export function InterestControls({ member }: { member: Member }) {
         </Row>
       );
     case 'accepted':
+      if (member.phone === null) {
+        return (
+          <Column gap="xs" align="flex-start">
+            <Badge label={statusText} tone="green" />
+            <IconText
+              icon="eye-off-outline"
+              text={t('matrimony.member.phoneWithheld')}
+            />
+          </Column>
+        );
+      }
       return (
-        member.phone !== null && (
-          <Row>
-            <Column fill align="flex-start">
-              <Badge label={statusText} tone="green" />
-              <AppText variant="subheading" selectable>
-                {formatPhone(member.phone)}
-              </AppText>
-            </Column>
-            <CallButton name={member.displayName} phone={member.phone} />
-          </Row>
-        )
+        <Row>
+          <Column fill align="flex-start">
+            <Badge label={statusText} tone="green" />
+            <AppText variant="subheading" selectable>
+              {formatPhone(member.phone)}
+            </AppText>
+          </Column>
+          <CallButton name={member.displayName} phone={member.phone} />
+        </Row>
       );
   }
 }
 
 const styles = StyleSheet.create({
-  hint: { flexGrow: 1, flexBasis: 115 },
+  hint: { flexGrow: 1, flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ import { subscribeToMatrimonyProfile } from '../../services/matrimony';
 import { FormScreen } from '../common/FormScreen';
 import { OwnProfileLoader } from '../common/OwnProfileLoader';
 import { ProfileFields } from './ProfileFields';
-import { MEMBER_CONTRACTS } from './useInterestMutation';
+import { MEMBER_CONTRACTS } from './memberContracts';
 
 function MatrimonyForm({
   user,

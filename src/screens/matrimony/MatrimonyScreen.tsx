@@ -22,7 +22,7 @@ import { BrowseTab } from './BrowseTab';
 import { InterestsTab } from './InterestsTab';
 import { MatrimonyIntro } from './MatrimonyIntro';
 import { OwnProfileTab } from './OwnProfileTab';
-import { MEMBER_CONTRACTS } from './useInterestMutation';
+import { MEMBER_CONTRACTS } from './memberContracts';
 
 function MemberTabs({
   route,

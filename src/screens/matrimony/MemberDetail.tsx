@@ -49,7 +49,7 @@ export function MemberDetail({
           {t(`matrimony.genders.${member.gender}`)}
         </AppText>
       </Column>
-      {member.isPhotoWithheld && (
+      {member.isPhotoWithheld && member.relationship !== 'accepted' && (
         <Notice
           icon="eye-off-outline"
           message={t('matrimony.member.photoWithheld')}

@@ -12,7 +12,7 @@ import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { MatrimonyIntro } from './MatrimonyIntro';
 import { MemberDetail } from './MemberDetail';
-import { MEMBER_CONTRACTS } from './useInterestMutation';
+import { MEMBER_CONTRACTS } from './memberContracts';
 
 export function MemberScreen({
   route,

@@ -15,13 +15,14 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ProfileSummary } from './ProfileSummary';
-import { MEMBER_CONTRACTS } from './useInterestMutation';
+import { MEMBER_CONTRACTS } from './memberContracts';
 
 function VisibilitySwitch({ visible }: { visible: boolean }) {
   const { t } = useFormatter();
   const isOnline = useIsOnline();
   const { showError } = useDialogs();
   const mutation = useCallableMutation(setMatrimonyVisibilityContract, {
+    invalidates: MEMBER_CONTRACTS,
     onError: showError,
   });
   return (

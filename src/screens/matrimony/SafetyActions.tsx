@@ -11,7 +11,7 @@ import { useDialogs } from '../../hooks/useDialogs';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ReasonSheet } from '../common/ReasonSheet';
-import { MEMBER_CONTRACTS } from './useInterestMutation';
+import { MEMBER_CONTRACTS } from './memberContracts';
 
 export function SafetyActions({ member }: { member: Member }) {
   const { t } = useFormatter();

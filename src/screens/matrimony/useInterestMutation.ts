@@ -1,26 +1,18 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Page } from '../../domain/callables/paging';
 import {
-  browseMembersContract,
   getInterestQuotaContract,
   getMemberContract,
-  listInterestsContract,
   updateInterestContract,
   type Member,
 } from '../../domain/matrimony/contracts';
 import { useCallableMutation } from '../../hooks/useCallable';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useRuntime } from '../../hooks/useRuntime';
-
-const LIST_CONTRACTS = [browseMembersContract, listInterestsContract];
-
-/** The callables whose results contain members. */
-export const MEMBER_CONTRACTS = [...LIST_CONTRACTS, getMemberContract];
+import { MEMBER_CONTRACTS, MEMBER_LIST_CONTRACTS } from './memberContracts';
 
 /** Updates the member's loaded cards in place, so that an accepted card shows the phone at once. */
-export function useInterestMutation(successMessage: string) {
+export function useInterestMutation() {
   const { queryClient } = useRuntime();
-  const { showError, showToast } = useDialogs();
 
   function updateCachedMember(member: Member) {
     const replaceMember = (page: Page<Member>) => ({
@@ -31,7 +23,7 @@ export function useInterestMutation(successMessage: string) {
       [getMemberContract.name, { memberId: member.id }],
       member,
     );
-    for (const { name } of LIST_CONTRACTS) {
+    for (const { name } of MEMBER_LIST_CONTRACTS) {
       queryClient.setQueriesData<InfiniteData<Page<Member>>>(
         { queryKey: [name] },
         data => data && { ...data, pages: data.pages.map(replaceMember) },
@@ -45,12 +37,8 @@ export function useInterestMutation(successMessage: string) {
 
   return useCallableMutation(updateInterestContract, {
     invalidates: [getInterestQuotaContract],
-    onSuccess(member) {
-      updateCachedMember(member);
-      showToast(successMessage);
-    },
-    onError(error) {
-      showError(error);
+    onSuccess: updateCachedMember,
+    onError() {
       MEMBER_CONTRACTS.forEach(({ name }) =>
         queryClient.invalidateQueries({ queryKey: [name] }),
       );

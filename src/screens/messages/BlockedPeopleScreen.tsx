@@ -19,7 +19,7 @@ import { joinDetails } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AccountGate } from '../common/AccountGate';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { MEMBER_CONTRACTS } from '../matrimony/useInterestMutation';
+import { MEMBER_CONTRACTS } from '../matrimony/memberContracts';
 
 function BlockCard({ block }: { block: BlockSummary }) {
   const { t, formatTimeAgo } = useFormatter();

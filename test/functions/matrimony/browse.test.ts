@@ -209,6 +209,16 @@ describe('what the client SDK gives a member about another', () => {
     );
   });
 
+  it('has no phone or photo after acceptance while the caller is hidden', async () => {
+    await createAcceptedInterest(groom, bride);
+    await setMatrimonyVisibility.run({ visible: false }, groom.id, now);
+
+    const text = await fetchObtainableText();
+
+    expect(text).toContain('Sadia');
+    expect(text).not.toMatch(new RegExp(`${bride.phone}|${photoId}`));
+  });
+
   it('includes a photo that its owner has made public', async () => {
     await saveProfile(bride, { photoIds: [photoId], isPhotoPublic: true });
 
