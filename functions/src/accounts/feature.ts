@@ -1,6 +1,7 @@
 import { deleteDocuments } from '../core/documents';
 import type { ServerFeature } from '../core/feature';
 import { confirmPhone, requestPhoneConfirmationCode } from './confirmPhone';
+import { deleteExpiredSignUps } from './deleteExpiredSignUps';
 import { queryPhonesByUid } from './phoneIndex';
 import { registerAccount } from './registerAccount';
 import { requestSignInCode, signInWithCode } from './signIn';
@@ -13,5 +14,6 @@ export const accountsFeature: ServerFeature = {
     requestPhoneConfirmationCode,
     confirmPhone,
   ],
+  maintenanceSteps: { deleteExpiredSignUps },
   accountHooks: { purge: uid => deleteDocuments(queryPhonesByUid(uid)) },
 };

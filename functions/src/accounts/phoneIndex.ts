@@ -1,7 +1,10 @@
 import type { Query } from 'firebase-admin/firestore';
 import { db } from '../core/admin';
 
-/** `phoneIndex/{phone}` holds the `uid` that confirmed the number, and so keeps numbers unique. */
+/**
+ * `phoneIndex/{phone}` holds the `uid` that confirmed the number, and so keeps
+ * numbers unique. Until that uid registers, it also holds `signUpExpiresAt`.
+ */
 export const phoneIndexCollection = db.collection('phoneIndex');
 
 export async function findUidByPhone(phone: string): Promise<string | null> {

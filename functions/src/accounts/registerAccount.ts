@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { registerAccountContract } from '../../../src/domain/accounts/contracts';
 import type { User } from '../../../src/domain/accounts/user';
 import { AppError } from '../../../src/domain/callables/AppError';
@@ -5,7 +6,7 @@ import { toDocumentData } from '../../../src/domain/documents/timestamps';
 import { auth, db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { inheritSuspension } from '../suspension/records';
-import { queryPhonesByUid } from './phoneIndex';
+import { phoneIndexCollection, queryPhonesByUid } from './phoneIndex';
 import { ignoreMissingAuthUser, userCollection } from './users';
 
 export const registerAccount = defineCallable(
@@ -50,6 +51,11 @@ export const registerAccount = defineCallable(
         deletionRequestedAt: null,
       };
       transaction.create(reference, toDocumentData(user));
+      if (phone) {
+        transaction.update(phoneIndexCollection.doc(phone), {
+          signUpExpiresAt: FieldValue.delete(),
+        });
+      }
     });
     return {};
   },

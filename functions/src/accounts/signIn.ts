@@ -2,6 +2,8 @@ import {
   requestSignInCodeContract,
   signInWithCodeContract,
 } from '../../../src/domain/accounts/contracts';
+import { toDocumentData } from '../../../src/domain/documents/timestamps';
+import { DAY_MS } from '../../../src/domain/time/dhakaTime';
 import { auth, db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { redeemCode } from './codes/redeemCode';
@@ -9,16 +11,22 @@ import { sendCode } from './codes/sendCode';
 import { phoneIndexCollection } from './phoneIndex';
 import { userCollection } from './users';
 
+export const SIGN_UP_LIFETIME_MS = 7 * DAY_MS;
+
 /** Firebase Auth creates the user of a new uid when its first custom token is used. */
-function findOrCreateUid(phone: string): Promise<string> {
+function findOrCreateUid(phone: string, now: number): Promise<string> {
   const reference = phoneIndexCollection.doc(phone);
   return db.runTransaction(async transaction => {
     const entry = await transaction.get(reference);
-    if (entry.exists) {
-      return entry.get('uid');
+    const uid: string = entry.get('uid') ?? userCollection.doc().id;
+    const isRegistered = (await transaction.get(userCollection.doc(uid)))
+      .exists;
+    if (!isRegistered) {
+      transaction.set(
+        reference,
+        toDocumentData({ uid, signUpExpiresAt: now + SIGN_UP_LIFETIME_MS }),
+      );
     }
-    const uid = userCollection.doc().id;
-    transaction.create(reference, { uid });
     return uid;
   });
 }
@@ -35,7 +43,7 @@ export const signInWithCode = defineCallable(
   'anyone',
   async ({ phone, ...submission }, { now }) => {
     await redeemCode({ phone, purpose: 'signIn' }, submission, now);
-    const uid = await findOrCreateUid(phone);
+    const uid = await findOrCreateUid(phone, now);
     return { customToken: await auth.createCustomToken(uid) };
   },
 );

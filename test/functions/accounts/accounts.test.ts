@@ -3,9 +3,12 @@ import {
   confirmPhone,
   requestPhoneConfirmationCode,
 } from '../../../functions/src/accounts/confirmPhone';
+import { deleteExpiredSignUps } from '../../../functions/src/accounts/deleteExpiredSignUps';
+import { findUidByPhone } from '../../../functions/src/accounts/phoneIndex';
 import { registerAccount } from '../../../functions/src/accounts/registerAccount';
 import {
   requestSignInCode,
+  SIGN_UP_LIFETIME_MS,
   signInWithCode,
 } from '../../../functions/src/accounts/signIn';
 import { readUser } from '../../../functions/src/core/access';
@@ -139,6 +142,46 @@ describe('registerAccount', () => {
     await expect(
       registerAccount.run(registration, uid, now),
     ).rejects.toMatchObject({ code: 'accounts.signUpExpired' });
+  });
+});
+
+describe('deleteExpiredSignUps', () => {
+  const expiresAt = now + SIGN_UP_LIFETIME_MS;
+
+  it('deletes the number and the Auth user of an unfinished sign-up', async () => {
+    await signInByPhone();
+
+    await deleteExpiredSignUps(expiresAt);
+
+    expect(await readRecords('phoneIndex')).toEqual([]);
+    expect((await auth.listUsers()).users).toEqual([]);
+  });
+
+  it('counts the lifetime from the latest sign-in', async () => {
+    const uid = await signInByPhone();
+    await writeRecord(`phoneIndex/${phone}`, { signUpExpiresAt: now });
+    await signInByPhone();
+
+    await deleteExpiredSignUps(expiresAt - 1);
+
+    expect(await findUidByPhone(phone)).toBe(uid);
+  });
+
+  it('keeps the number of a completed sign-up', async () => {
+    const user = await signUpByPhone();
+
+    await deleteExpiredSignUps(expiresAt);
+
+    expect(await findUidByPhone(phone)).toBe(user?.id);
+  });
+
+  it('keeps the number of an account that has signed in again', async () => {
+    const user = await createTestUser({ phone });
+    await signInByPhone();
+
+    await deleteExpiredSignUps(expiresAt);
+
+    expect(await findUidByPhone(phone)).toBe(user.id);
   });
 });
 
