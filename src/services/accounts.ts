@@ -59,13 +59,25 @@ export function signInWithEmail(
   return awaitAuthRequest(signInWithEmailAndPassword(auth, email, password));
 }
 
-export function signUpWithEmail(
-  { auth }: FirebaseClients,
+/** Signs in when these credentials already exist, so that a retry after a lost response succeeds. */
+export async function signUpWithEmail(
+  clients: FirebaseClients,
   { email, password }: Credentials,
 ): Promise<void> {
-  return awaitAuthRequest(
-    createUserWithEmailAndPassword(auth, email, password),
-  );
+  try {
+    await awaitAuthRequest(
+      createUserWithEmailAndPassword(clients.auth, email, password),
+    );
+  } catch (signUpError) {
+    if (!hasErrorCode(signUpError, 'accounts.emailInUse')) {
+      throw signUpError;
+    }
+    await signInWithEmail(clients, { email, password }).catch(signInError => {
+      throw hasErrorCode(signInError, 'accounts.wrongCredentials')
+        ? signUpError
+        : signInError;
+    });
+  }
 }
 
 /** Also resolves for an unknown `email`, so that the result reveals no account. */

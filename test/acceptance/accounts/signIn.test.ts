@@ -1,3 +1,4 @@
+import { auth } from '../../../functions/src/core/admin';
 import { MINUTE_MS } from '../../../src/domain/time/dhakaTime';
 import { createWrongCode, readResetRecipients } from '../../fixtures/accounts';
 import { readRecords } from '../../fixtures/documents';
@@ -74,6 +75,18 @@ describe('by phone', () => {
     expect(app.getByDisplayValue(phone)).toBeOnTheScreen();
   });
 
+  it('sends one SMS when the request is retried after a lost response', async () => {
+    const app = await renderApp({ link: 'sign-in' });
+    app.dropNextCallableResponse();
+    await requestCode(app);
+    await app.findByText(NETWORK_ERROR);
+
+    await app.press('Send code');
+
+    await app.findByText('Enter the code');
+    expect(inbox.getTexts(phone)).toHaveLength(1);
+  });
+
   it('shows the error and keeps the number when the SMS cannot be sent', async () => {
     const app = await openSignIn();
     await inbox.stopGateway();
@@ -146,11 +159,19 @@ describe('by phone', () => {
 });
 
 describe('by email', () => {
-  async function openRegistration(): Promise<TestApp> {
+  const NEW_EMAIL = 'mitu@mohona.test';
+  const NEW_PASSWORD = 'long-password';
+
+  async function submitSignUp(): Promise<TestApp> {
     const app = await openSignIn();
-    await enterCredentials(app, 'mitu@mohona.test', 'long-password');
+    await enterCredentials(app, NEW_EMAIL, NEW_PASSWORD);
     await app.press('Open an account');
     await app.press('Continue');
+    return app;
+  }
+
+  async function openRegistration(): Promise<TestApp> {
+    const app = await submitSignUp();
     await app.findByText('Tell us about you');
     return app;
   }
@@ -168,6 +189,20 @@ describe('by email', () => {
     expect(await app.findByText(user.name)).toBeOnTheScreen();
   });
 
+  it('keeps the credentials while the connection is cut, and signs in on a retry', async () => {
+    const user = await createTestUser();
+    const app = await openSignIn();
+    await enterCredentials(app, user.email, user.password);
+    app.setBackendReachable(false);
+    await app.press('Sign in');
+    await app.findByText(NETWORK_ERROR);
+
+    app.setBackendReachable(true);
+    await app.press('Sign in');
+
+    expect(await app.findByText(user.name)).toBeOnTheScreen();
+  });
+
   it('sends a password reset link', async () => {
     const user = await createTestUser();
     const app = await openSignIn();
@@ -178,6 +213,22 @@ describe('by email', () => {
 
     await app.findByText(/a link is on its way/);
     expect(await readResetRecipients()).toContain(user.email);
+  });
+
+  it('continues a sign-up whose first attempt reached the server', async () => {
+    await auth.createUser({ email: NEW_EMAIL, password: NEW_PASSWORD });
+
+    const app = await submitSignUp();
+
+    expect(await app.findByText('Tell us about you')).toBeOnTheScreen();
+  });
+
+  it('rejects a sign-up with the email of another account', async () => {
+    await auth.createUser({ email: NEW_EMAIL, password: 'other-password' });
+
+    const app = await submitSignUp();
+
+    expect(await app.findByText(/already has an account/)).toBeOnTheScreen();
   });
 
   it('requires acceptance of the terms', async () => {
@@ -198,7 +249,7 @@ describe('by email', () => {
 
     await app.press('Create account');
 
-    expect(await app.findByText('mitu@mohona.test')).toBeOnTheScreen();
+    expect(await app.findByText(NEW_EMAIL)).toBeOnTheScreen();
     expect(await readRecords('users')).toMatchObject([
       { name: 'Mitu Akter', phone: null },
     ]);
