@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../../../src/domain/text/language';
 import { createLanguageFormatter } from '../../../src/i18n/formatter';
 import { SECRETS } from '../core/settings';
-import { renderPage, type PageState } from './page/renderPage';
+import type { PageState } from './page/pageState';
+import { renderPage } from './page/renderPage';
 import { submitForm } from './page/submitForm';
 
 const ALLOWED_METHODS = ['GET', 'HEAD', 'POST'];

@@ -33,8 +33,12 @@ export const deletion = {
   completionSms: 'Your Mohona account and its information have been deleted.',
   page: {
     byPhone: 'Confirm with your mobile number',
-    byEmail: 'Or confirm with email and password',
-    restart: 'Change the number or ask for a new code',
+    byEmail: 'Confirm with email and password',
+    restart: {
+      phone: 'Use email instead',
+      email: 'Use mobile number instead',
+      code: 'Change the number or ask for a new code',
+    },
   },
   errors: {
     accountNotFound:

@@ -98,6 +98,13 @@ it('names the cause of an invalid number', async () => {
   );
 });
 
+it('shows only the failed form, with its input', async () => {
+  const page = await postForm({ intent: 'requestCode', phone: '0100' });
+
+  expect(page.match(/<form/g)).toHaveLength(1);
+  expect(page).toContain('value="0100"');
+});
+
 it('deletes an account with its email and password', async () => {
   const page = await postPassword(user.email, user.password);
 

@@ -1,15 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import type { Formatter } from '../../../../src/i18n/formatter';
 import { html, type Html } from './html';
+import { LOGO, SUCCESS_ICON } from './icons';
+import type { PageState } from './pageState';
+import {
+  renderCodeForm,
+  renderEmailForm,
+  renderError,
+  renderPhoneForm,
+} from './renderForms';
 import { PAGE_STYLES } from './styles';
 
-export interface PageState {
-  step: 'start' | 'code' | 'done';
-  /** The values that the forms keep after a failure. */
-  phone?: string;
-  email?: string;
-  errorMessage?: string;
-}
+const FORM_RENDERERS = {
+  phone: renderPhoneForm,
+  email: renderEmailForm,
+  code: renderCodeForm,
+};
 
 function renderList(title: string, items: string[]): Html {
   return html`<section>
@@ -20,98 +25,41 @@ function renderList(title: string, items: string[]): Html {
   </section>`;
 }
 
-function renderStartStep(
-  { phone = '', email = '' }: PageState,
-  { t }: Formatter,
-): Html {
-  return html`<p>${t('deletion.summary')}</p>
-    ${renderList(t('deletion.removedTitle'), t('deletion.removed', { returnObjects: true }))}
-    ${renderList(t('deletion.keptTitle'), t('deletion.kept', { returnObjects: true }))}
-    <section>
-      <h2>${t('deletion.page.byPhone')}</h2>
-      <form method="post">
-        <input type="hidden" name="intent" value="requestCode" />
-        <label>
-          ${t('accounts.phone.label')}
-          <input
-            name="phone"
-            type="tel"
-            autocomplete="tel"
-            value="${phone}"
-            required
-          />
-        </label>
-        <button>${t('accounts.phone.sendCode')}</button>
-      </form>
-    </section>
-    <section>
-      <h2>${t('deletion.page.byEmail')}</h2>
-      <form method="post">
-        <input type="hidden" name="intent" value="deleteWithPassword" />
-        <label>
-          ${t('accounts.email.label')}
-          <input
-            name="email"
-            type="email"
-            autocomplete="email"
-            value="${email}"
-            required
-          />
-        </label>
-        <label>
-          ${t('accounts.email.password')}
-          <input
-            name="password"
-            type="password"
-            autocomplete="current-password"
-            required
-          />
-        </label>
-        <p>${t('deletion.confirm.message')}</p>
-        <button class="danger">${t('deletion.confirm.action')}</button>
-      </form>
-    </section>`;
+function renderStep(state: PageState, formatter: Formatter): Html[] {
+  const { t, language } = formatter;
+  switch (state.step) {
+    case 'start':
+      return [
+        renderError(state.errorMessage),
+        html`<p>${t('deletion.summary')}</p>`,
+        renderList(
+          t('deletion.removedTitle'),
+          t('deletion.removed', { returnObjects: true }),
+        ),
+        renderList(
+          t('deletion.keptTitle'),
+          t('deletion.kept', { returnObjects: true }),
+        ),
+        renderPhoneForm({}, formatter),
+        renderEmailForm({}, formatter),
+      ];
+    case 'done':
+      return [
+        html`<section class="success">
+          ${SUCCESS_ICON}
+          <h2>${t('deletion.done.title')}</h2>
+          <p>${t('deletion.done.message')}</p>
+        </section>`,
+      ];
+    default:
+      return [
+        FORM_RENDERERS[state.step](state, formatter),
+        html`<a href="?language=${language}"
+          >${t(`deletion.page.restart.${state.step}`)}</a
+        >`,
+      ];
+  }
 }
-
-function renderCodeStep(
-  { phone = '' }: PageState,
-  { t, language, formatPhone }: Formatter,
-): Html {
-  return html`<section>
-    <h2>${t('accounts.code.title')}</h2>
-    <p>${t('accounts.code.sentTo', { phone: formatPhone(phone) })}</p>
-    <form method="post">
-      <input type="hidden" name="intent" value="deleteWithCode" />
-      <input type="hidden" name="phone" value="${phone}" />
-      <input type="hidden" name="requestId" value="${randomUUID()}" />
-      <label>
-        ${t('accounts.code.label')}
-        <input
-          name="code"
-          inputmode="numeric"
-          autocomplete="one-time-code"
-          required
-        />
-      </label>
-      <p>${t('deletion.confirm.message')}</p>
-      <button class="danger">${t('deletion.confirm.action')}</button>
-    </form>
-    <a href="?language=${language}">${t('deletion.page.restart')}</a>
-  </section>`;
-}
-
-function renderDoneStep(_state: PageState, { t }: Formatter): Html {
-  return html`<section>
-    <h2>${t('deletion.done.title')}</h2>
-    <p>${t('deletion.done.message')}</p>
-  </section>`;
-}
-
-const STEP_RENDERERS = {
-  start: renderStartStep,
-  code: renderCodeStep,
-  done: renderDoneStep,
-};
 
 export function renderPage(state: PageState, formatter: Formatter): string {
   const { t, language } = formatter;
@@ -127,6 +75,7 @@ export function renderPage(state: PageState, formatter: Formatter): string {
       <body>
         <header>
           <nav>
+            ${LOGO}
             <strong>${t('common.appName')}</strong>
             <a href="?language=${otherLanguage}" lang="${otherLanguage}">
               ${t(`accounts.languages.${otherLanguage}`)}
@@ -135,8 +84,7 @@ export function renderPage(state: PageState, formatter: Formatter): string {
         </header>
         <main>
           <h1>${t('deletion.title')}</h1>
-          ${state.errorMessage ? html`<p role="alert">${state.errorMessage}</p>` : ''}
-          ${STEP_RENDERERS[state.step](state, formatter)}
+          ${renderStep(state, formatter)}
         </main>
       </body>
     </html>`.markup;

@@ -27,7 +27,13 @@ export const PAGE_STYLES = html`<style>
   nav {
     display: flex;
     align-items: center;
-    justify-content: space-between;
+    gap: 0.375rem;
+  }
+  nav svg {
+    width: 2rem;
+  }
+  nav a {
+    margin-left: auto;
   }
   nav strong,
   h1 {
@@ -43,8 +49,11 @@ export const PAGE_STYLES = html`<style>
     color: inherit;
     font-weight: 600;
   }
+  main a {
+    color: #b45309;
+  }
   section,
-  [role='alert'] {
+  form {
     margin: 1rem 0;
     padding: 1rem;
     border: 1px solid #e2e8f0;
@@ -60,9 +69,19 @@ export const PAGE_STYLES = html`<style>
     padding-left: 1.25rem;
   }
   [role='alert'] {
-    border-color: #fecaca;
+    padding: 0.75rem;
+    border: 1px solid #fecaca;
+    border-radius: 0.75rem;
     background: #fef2f2;
     color: #b91c1c;
+  }
+  .success {
+    padding: 2rem 1rem;
+    text-align: center;
+  }
+  .success svg {
+    width: 5rem;
+    margin-bottom: 0.5rem;
   }
   label {
     display: block;

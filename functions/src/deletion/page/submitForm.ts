@@ -12,7 +12,7 @@ import { redeemCode } from '../../accounts/codes/redeemCode';
 import { sendCode } from '../../accounts/codes/sendCode';
 import { findUidByPhone } from '../../accounts/phoneIndex';
 import { requestDeletion } from '../requestDeletion';
-import type { PageState } from './renderPage';
+import type { PageState } from './pageState';
 import { verifyPassword } from './verifyPassword';
 
 const formSchema = z.looseObject({
@@ -22,6 +22,12 @@ const formSchema = z.looseObject({
 });
 
 type Form = z.infer<typeof formSchema>;
+
+const FORM_STEPS: Record<Form['intent'], PageState['step']> = {
+  requestCode: 'phone',
+  deleteWithCode: 'code',
+  deleteWithPassword: 'email',
+};
 
 /** Its message is already translated. */
 class FieldError extends Error {}
@@ -93,7 +99,7 @@ export async function submitForm(
     return await runIntent(form, formatter, now);
   } catch (error) {
     return {
-      step: form.intent === 'deleteWithCode' ? 'code' : 'start',
+      step: FORM_STEPS[form.intent],
       phone: form.phone,
       email: form.email,
       errorMessage: getErrorMessage(error, formatter),
