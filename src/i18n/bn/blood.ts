@@ -49,6 +49,7 @@ export const blood: typeof english = {
     responders: 'যাঁরা সাড়া দিয়েছেন',
     noResponders: 'কেউ সাড়া দেননি। কেউ সাড়া দিলে তাঁর নম্বর এখানে দেখা যায়।',
     donorUnavailable: 'এখন আর দিতে পারবেন না',
+    requester: 'যিনি অনুরোধ করেছিলেন',
     callRequester: 'আপনি সাড়া দিয়েছেন। কল করে কথা বলুন।',
     share: 'অনুরোধটি শেয়ার করুন',
     shareText:

@@ -50,6 +50,7 @@ export const blood = {
     noResponders:
       'Nobody has answered. The number of a donor who answers appears here.',
     donorUnavailable: 'No longer available',
+    requester: 'Who asked',
     callRequester: 'You answered. Call to arrange it.',
     share: 'Share this request',
     shareText:

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { radii, sizes, tones } from '../../config/theme';
 import type { BloodGroup } from '../../domain/blood/bloodGroups';
 
+const MAX_SCALE = 1.5;
+
 interface BloodGroupBadgeProps {
   bloodGroup: BloodGroup;
+  /** The diameter at the default text size. */
   size?: number;
 }
 
@@ -12,13 +15,15 @@ export function BloodGroupBadge({
   bloodGroup,
   size = sizes.touchTarget,
 }: BloodGroupBadgeProps) {
+  const { fontScale } = useWindowDimensions();
+  const diameter = size * Math.min(fontScale, MAX_SCALE);
   return (
-    <View style={[styles.circle, { width: size, height: size }]}>
+    <View style={[styles.circle, { width: diameter, height: diameter }]}>
       <AppText
         variant="title"
         color="dangerText"
         allowFontScaling={false}
-        style={{ fontSize: size / 3, lineHeight: size / 2 }}
+        style={{ fontSize: diameter / 3, lineHeight: diameter / 2 }}
       >
         {bloodGroup}
       </AppText>

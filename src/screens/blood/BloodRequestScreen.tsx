@@ -14,7 +14,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { DonorActions } from './DonorActions';
 import { RequesterContact, ResponderList } from './RequestContacts';
 import { RequesterActions } from './RequesterActions';
-import { RequestOverview } from './RequestOverview';
+import { RequestFacts, RequestHeading } from './RequestOverview';
 import { ShareRequestButton } from './ShareRequestButton';
 import { REQUEST_CONTRACTS } from './requestContracts';
 
@@ -45,9 +45,15 @@ export function BloodRequestScreen({
         {request =>
           request ? (
             <ScrollContent onRefresh={query.refetch}>
-              <RequestOverview request={request} />
+              <RequestHeading request={request} />
               {request.isOwn && <ResponderList request={request} />}
-              {request.requester && <RequesterContact {...request.requester} />}
+              {request.requester && (
+                <RequesterContact
+                  {...request.requester}
+                  isRequestOpen={!!openRequest}
+                />
+              )}
+              <RequestFacts request={request} />
               {openRequest && <ShareRequestButton request={request} />}
             </ScrollContent>
           ) : (

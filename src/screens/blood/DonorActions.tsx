@@ -57,10 +57,10 @@ export function DonorActions({ request }: { request: BloodRequestDetail }) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
   const now = useNow();
-  const { user } = useSession();
+  const { status, user } = useSession();
   const profile = useOwnDocument(subscribeToDonorProfile).data;
 
-  if (!user) {
+  if (!user && status !== 'loading') {
     return (
       <Button
         label={t('blood.respond.signIn')}

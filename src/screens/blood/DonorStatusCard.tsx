@@ -20,7 +20,8 @@ export function DonorStatusCard({ profile }: { profile: DonorProfile }) {
   const now = useNow();
   const { user } = useSession();
   const { lastDonatedAt } = profile;
-  const isListed = isDonorListed(profile, now);
+  const isListed =
+    user?.accountState === 'active' && isDonorListed(profile, now);
   return (
     <Card>
       <SummaryRow

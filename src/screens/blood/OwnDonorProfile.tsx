@@ -4,6 +4,7 @@ import { SwitchRow } from '../../components/form/SwitchField';
 import { ScrollContent } from '../../components/ScrollContent';
 import { getEligibleDate, type DonorProfile } from '../../domain/blood/donor';
 import { getDhakaDate, toTimestamp } from '../../domain/time/dhakaTime';
+import { useAction } from '../../hooks/useAction';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -18,38 +19,38 @@ export function OwnDonorProfile({ profile }: { profile: DonorProfile }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const startOfToday = toTimestamp(getDhakaDate(useNow()));
-  const { requestConfirmation, showError, showToast } = useDialogs();
-  const update = useDonorMutation(updateDonorProfile);
-  const deletion = useDonorMutation(deleteDonorProfile);
+  const { showError } = useDialogs();
+  const availabilityUpdate = useDonorMutation(updateDonorProfile);
+  const donation = useAction(
+    useDonorMutation(updateDonorProfile),
+    t('blood.donation.done'),
+  );
+  const deletion = useAction(
+    useDonorMutation(deleteDonorProfile),
+    t('common.deleted'),
+  );
   const { userId } = profile;
 
-  async function recordDonation() {
-    const isConfirmed = await requestConfirmation({
-      title: t('blood.donation.title'),
-      message: t('blood.donation.message', {
-        date: formatDate(getEligibleDate(startOfToday)),
-      }),
-      confirmLabel: t('blood.donation.confirm'),
-    });
-    if (isConfirmed) {
-      await update
-        .mutateAsync({ userId, lastDonatedAt: startOfToday })
-        .then(() => showToast(t('blood.donation.done')), showError);
-    }
+  function recordDonation() {
+    void donation.performAction(
+      { userId, lastDonatedAt: startOfToday },
+      {
+        title: t('blood.donation.title'),
+        message: t('blood.donation.message', {
+          date: formatDate(getEligibleDate(startOfToday)),
+        }),
+        confirmLabel: t('blood.donation.confirm'),
+      },
+    );
   }
 
-  async function deleteProfile() {
-    const isConfirmed = await requestConfirmation({
+  function deleteProfile() {
+    void deletion.performAction(userId, {
       title: t('blood.deletion.title'),
       message: t('blood.deletion.message'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await deletion
-        .mutateAsync(userId)
-        .then(() => showToast(t('common.deleted')), showError);
-    }
   }
 
   return (
@@ -62,7 +63,9 @@ export function OwnDonorProfile({ profile }: { profile: DonorProfile }) {
           value={profile.available}
           isDisabled={!isOnline}
           onChange={available =>
-            update.mutateAsync({ userId, available }).catch(showError)
+            availabilityUpdate
+              .mutateAsync({ userId, available })
+              .catch(showError)
           }
         />
       </Card>

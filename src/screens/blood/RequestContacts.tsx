@@ -37,28 +37,43 @@ export function ResponderList({ request }: { request: BloodRequestDetail }) {
             )
           }
         >
-          <AppText variant="label" selectable>
-            {donor.phone === null
-              ? t('blood.request.donorUnavailable')
-              : formatPhone(donor.phone)}
-          </AppText>
+          {donor.phone !== null && (
+            <AppText variant="label" selectable>
+              {formatPhone(donor.phone)}
+            </AppText>
+          )}
+          {donor.phone === null && request.status === 'open' && (
+            <AppText variant="label">
+              {t('blood.request.donorUnavailable')}
+            </AppText>
+          )}
         </DonorCard>
       ))}
     </Column>
   );
 }
 
+interface RequesterContactProps {
+  name: string;
+  phone: string;
+  isRequestOpen: boolean;
+}
+
 export function RequesterContact({
   name,
   phone,
-}: {
-  name: string;
-  phone: string;
-}) {
+  isRequestOpen,
+}: RequesterContactProps) {
   const { t, formatPhone } = useFormatter();
   return (
     <Column gap="sm">
-      <SectionHeader title={t('blood.request.callRequester')} />
+      <SectionHeader
+        title={t(
+          isRequestOpen
+            ? 'blood.request.callRequester'
+            : 'blood.request.requester',
+        )}
+      />
       <Card>
         <SummaryRow
           leading={<Avatar name={name} />}

@@ -10,51 +10,54 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { BloodGroupBadge } from './BloodGroupBadge';
 import { RequestBadges } from './RequestBadges';
 
-export function RequestOverview({ request }: { request: BloodRequestSummary }) {
+export function RequestHeading({ request }: { request: BloodRequestSummary }) {
+  return (
+    <Column align="center" gap="sm" style={styles.heading}>
+      <BloodGroupBadge bloodGroup={request.bloodGroup} size={72} />
+      <AppText role="heading" variant="heading" align="center">
+        {request.hospital}
+      </AppText>
+      <Row wrap justify="center">
+        <RequestBadges request={request} />
+      </Row>
+    </Column>
+  );
+}
+
+export function RequestFacts({ request }: { request: BloodRequestSummary }) {
   const { t, formatArea, formatDateTime, formatTimeAgo } = useFormatter();
   const now = useNow();
   return (
-    <>
-      <Column align="center" gap="sm" style={styles.heading}>
-        <BloodGroupBadge bloodGroup={request.bloodGroup} size={72} />
-        <AppText role="heading" variant="heading" align="center">
-          {request.hospital}
-        </AppText>
-        <Row wrap justify="center">
-          <RequestBadges request={request} />
-        </Row>
-      </Column>
-      <FactGrid
-        facts={[
-          {
-            label: t('blood.request.amount'),
-            value: t('blood.request.unitCount', { count: request.units }),
-          },
-          {
-            label: t('blood.request.neededBy'),
-            value: formatDateTime(request.neededBy, now),
-          },
-          { label: t('common.area'), value: formatArea(request.area) },
-          {
-            label: t('blood.request.posted'),
-            value: formatTimeAgo(request.createdAt, now),
-          },
-          {
-            label: t('blood.request.compatibleGroups'),
-            value: [
-              request.bloodGroup,
-              ...getOtherCompatibleGroups(request.bloodGroup),
-            ].join(', '),
-          },
-          {
-            label: t('blood.request.answered'),
-            value: t('blood.request.donorCount', {
-              count: request.responseCount,
-            }),
-          },
-        ]}
-      />
-    </>
+    <FactGrid
+      facts={[
+        {
+          label: t('blood.request.amount'),
+          value: t('blood.request.unitCount', { count: request.units }),
+        },
+        {
+          label: t('blood.request.neededBy'),
+          value: formatDateTime(request.neededBy, now),
+        },
+        { label: t('common.area'), value: formatArea(request.area) },
+        {
+          label: t('blood.request.posted'),
+          value: formatTimeAgo(request.createdAt, now),
+        },
+        {
+          label: t('blood.request.compatibleGroups'),
+          value: [
+            request.bloodGroup,
+            ...getOtherCompatibleGroups(request.bloodGroup),
+          ].join(', '),
+        },
+        {
+          label: t('blood.request.answered'),
+          value: t('blood.request.donorCount', {
+            count: request.responseCount,
+          }),
+        },
+      ]}
+    />
   );
 }
 

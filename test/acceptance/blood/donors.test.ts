@@ -2,7 +2,7 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 import { addDays, getDhakaDate } from '../../../src/domain/time/dhakaTime';
 import { createLanguageFormatter } from '../../../src/i18n/formatter';
 import { createDonor, getDonationTime, seedDonors } from '../../fixtures/blood';
-import { readRecord } from '../../fixtures/documents';
+import { readRecord, writeRecord } from '../../fixtures/documents';
 import { createTestUser } from '../../fixtures/users';
 import { getCallTargets } from '../../support/listQueries';
 import { renderApp } from '../../support/renderApp';
@@ -143,6 +143,15 @@ describe('own donor profile', () => {
       addDays(getDhakaDate(Date.now()), 90),
     );
     expect(app.getByText(`From ${expectedDate}`)).toBeOnTheScreen();
+  });
+
+  it('shows the profile of a suspended account as hidden', async () => {
+    const user = await createDonor();
+    await writeRecord(`users/${user.id}`, { accountState: 'suspended' });
+
+    const app = await renderApp({ link, user });
+
+    expect(await app.findByText('Hidden from search')).toBeOnTheScreen();
   });
 
   it('stores a change of availability', async () => {
