@@ -7,11 +7,9 @@ import { db } from '../core/admin';
 import { defineCallable } from '../core/callable';
 import { toRecords } from '../core/documents';
 import { removeChatBlock } from '../messages/blocking';
-import {
-  blockCollection,
-  MAX_LISTED_BLOCK_COUNT,
-  removeBlock,
-} from './records';
+import { blockCollection, removeBlock } from './records';
+
+const MAX_LISTED_BLOCK_COUNT = 500;
 
 export const listBlocks = defineCallable(
   listBlocksContract,

@@ -3,14 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Block, BlockScope } from '../../../src/domain/blocks/block';
 import { toDocumentData } from '../../../src/domain/documents/timestamps';
 import { db } from '../core/admin';
-import {
-  deleteDocuments,
-  toRecords,
-  type DocumentWriter,
-} from '../core/documents';
-
-/** The most blocks that one query returns. */
-export const MAX_LISTED_BLOCK_COUNT = 500;
+import { deleteDocuments, type DocumentWriter } from '../core/documents';
 
 export const blockCollection = db.collection('blocks');
 
@@ -49,24 +42,6 @@ export async function hasBlockBetween(
     getBlockReference({ scope, blockerId: secondId, blockedId: firstId }),
   );
   return snapshots.some(snapshot => snapshot.exists);
-}
-
-/** Returns the uids that `uid` has blocked or is blocked by, up to `MAX_LISTED_BLOCK_COUNT` of each. */
-export async function readBlockedIds(
-  scope: BlockScope,
-  uid: string,
-): Promise<Set<string>> {
-  const query = blockCollection
-    .where('scope', '==', scope)
-    .limit(MAX_LISTED_BLOCK_COUNT);
-  const [outgoing, incoming] = await Promise.all([
-    query.where('blockerId', '==', uid).get(),
-    query.where('blockedId', '==', uid).get(),
-  ]);
-  return new Set([
-    ...toRecords<Block>(outgoing).map(block => block.blockedId),
-    ...toRecords<Block>(incoming).map(block => block.blockerId),
-  ]);
 }
 
 /** Deletes the blocks of both scopes and both directions. */

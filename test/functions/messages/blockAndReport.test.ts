@@ -2,7 +2,6 @@ import {
   deleteBlock,
   listBlocks,
 } from '../../../functions/src/blocks/callables';
-import { readBlockedIds } from '../../../functions/src/blocks/records';
 import { setPartnerBlocked } from '../../../functions/src/messages/blocking';
 import { openThread } from '../../../functions/src/messages/openThread';
 import { reportPartner } from '../../../functions/src/messages/reportPartner';
@@ -122,16 +121,6 @@ describe('block scopes', () => {
     await createMatrimonyBlock();
 
     await expect(openSecondThread()).resolves.toHaveProperty('threadId');
-  });
-
-  it('returns a block from readBlockedIds in both directions of its scope only', async () => {
-    await createMatrimonyBlock();
-
-    expect([
-      await readBlockedIds('matrimony', resident.id),
-      await readBlockedIds('matrimony', provider.id),
-      await readBlockedIds('chat', resident.id),
-    ]).toEqual([new Set([provider.id]), new Set([resident.id]), new Set()]);
   });
 
   it('lists two blocks of one person without a uid or a shared id', async () => {
