@@ -1,7 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { InlineIcon, type IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -25,7 +25,7 @@ function ItemCard({ title, items, icon, iconColor }: ItemCardProps) {
       <SectionHeader title={title} />
       {items.map(item => (
         <Row key={item} align="flex-start">
-          <Icon name={icon} size={20} color={iconColor} />
+          <InlineIcon name={icon} size={20} color={iconColor} />
           <Column fill>
             <AppText variant="small" color="textSecondary">
               {item}

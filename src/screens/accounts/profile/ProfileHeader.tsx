@@ -8,7 +8,6 @@ import { SkeletonCard } from '../../../components/SkeletonList';
 import { colors, radii, spacing } from '../../../config/theme';
 import type { User } from '../../../domain/accounts/user';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { joinDetails } from '../../../i18n/formatter';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { getSignedInEmail } from '../../../services/accounts';
@@ -18,6 +17,9 @@ import { AuthHeading } from '../AuthLayout';
 function UserSummary({ user }: { user: User }) {
   const { t, formatArea, formatPhone } = useFormatter();
   const email = getSignedInEmail(useRuntime().clients);
+  const contactLines = [user.phone && formatPhone(user.phone), email].filter(
+    Boolean,
+  );
   return (
     <>
       <Column style={styles.avatarRing}>
@@ -28,7 +30,7 @@ function UserSummary({ user }: { user: User }) {
           {user.name}
         </AppText>
         <AppText variant="small" color="textSecondary" align="center">
-          {joinDetails(user.phone && formatPhone(user.phone), email)}
+          {contactLines.join('\n')}
         </AppText>
       </Column>
       <Row wrap justify="center">

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Field, fieldStyles } from '../../../components/form/Field';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
 import { colors, spacing } from '../../../config/theme';
@@ -30,8 +30,9 @@ export function TermsField() {
             fieldState.invalid && fieldStyles.invalidBox,
           ]}
         >
-          <Icon
+          <InlineIcon
             name={field.value ? 'checkbox' : 'square-outline'}
+            size={24}
             color={field.value ? colors.link : colors.textCaption}
           />
           <AppText variant="small" style={styles.label}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon, InlineIcon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { colors, radii, spacing, tones } from '../../../config/theme';
 import type {
@@ -45,7 +45,7 @@ export function MessageBubble({ item }: { item: TimelineItem }) {
             role="img"
             aria-label={t(`messages.status.${status}`)}
           >
-            <Icon {...STATUS_ICONS[status]} size={16} />
+            <InlineIcon {...STATUS_ICONS[status]} size={16} />
           </View>
         )}
       </Row>

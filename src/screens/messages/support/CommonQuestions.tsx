@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { InlineIcon } from '../../../components/Icon';
 import { Column, Divider } from '../../../components/Layout';
 import { Touchable } from '../../../components/Touchable';
 import { colors, sizes, spacing } from '../../../config/theme';
@@ -28,7 +28,7 @@ export function CommonQuestions() {
               <Column fill>
                 <AppText variant="label">{question}</AppText>
               </Column>
-              <Icon
+              <InlineIcon
                 name={isExpanded ? 'chevron-up' : 'chevron-down'}
                 size={18}
                 color={colors.textCaption}
