@@ -1,8 +1,10 @@
+import { fireEvent } from '@testing-library/react-native';
 import type { User } from '../../../src/domain/accounts/user';
 import { deleteAccountContract } from '../../../src/domain/deletion/contracts';
 import { callAs } from '../../fixtures/callables';
 import { readRecord } from '../../fixtures/documents';
 import { createTestUser } from '../../fixtures/users';
+import { sendChatMessage } from '../../support/chatActions';
 import { renderApp } from '../../support/renderApp';
 import { setUpSmsInbox } from '../../support/smsInbox';
 import { waitUntil } from '../../support/waitUntil';
@@ -27,6 +29,20 @@ it('saves a new name', async () => {
   expect(await readUser()).toMatchObject({ name: 'Mitu Akter' });
 });
 
+it('keeps a new name while the connection is cut, and saves it on reconnection', async () => {
+  const user = await createTestUser();
+  const app = await renderApp({ link: 'profile/edit', user });
+  await app.fill('Your name', 'Mitu Akter');
+
+  app.setBackendReachable(false);
+  fireEvent.press(app.getByRole('button', { name: 'Save' }));
+  await app.findByText(/You are offline/);
+  expect(app.getByDisplayValue('Mitu Akter')).toBeOnTheScreen();
+  app.setBackendReachable(true);
+
+  expect(await app.findByText('Your profile is saved')).toBeOnTheScreen();
+});
+
 it.each([
   { description: 'adds a first number', phone: null },
   { description: 'changes the number', phone: '01000000002' },
@@ -39,6 +55,19 @@ it.each([
   await app.fill('6-digit code', await inbox.waitForCode('01000000001'));
 
   expect(await app.findByText('01000-000001')).toBeOnTheScreen();
+});
+
+it('shows the new number when the response to its code is lost', async () => {
+  const { app } = await openProfile({ phone: null });
+  await app.press(/Mobile number/);
+  await app.fill('Mobile number', '01000000001');
+  await app.press('Send code');
+  await app.findByText('Enter the code');
+
+  app.dropNextCallableResponse();
+  await app.fill('6-digit code', await inbox.waitForCode('01000000001'));
+
+  expect(await app.findByText('Verified number')).toBeOnTheScreen();
 });
 
 it('switches the language of the app and of the account', async () => {
@@ -78,10 +107,14 @@ it.each([
   },
 );
 
-it('explains a suspension', async () => {
+it('lets a suspended account appeal to Support', async () => {
   const { app } = await openProfile({ accountState: 'suspended' });
-
   expect(app.getByText(/Your account is suspended/)).toBeOnTheScreen();
+
+  await app.press('Appeal to Support');
+  await sendChatMessage(app, 'This is a mistake');
+
+  expect(await app.findByLabelText('Sent')).toBeOnTheScreen();
 });
 
 it('removes the account from the phone at sign-out', async () => {
@@ -123,6 +156,19 @@ describe('Delete my account', () => {
 
     app.setFunctionsReachable(true);
     await app.press('Delete account');
+    await app.press('Delete permanently');
+
+    expect(await app.findByText('Your account is closed')).toBeOnTheScreen();
+  });
+
+  it('confirms the deletion when the response is lost', async () => {
+    const app = await renderApp({
+      link: 'profile/delete',
+      user: await createTestUser(),
+    });
+    await app.press('Delete account');
+
+    app.dropNextCallableResponse();
     await app.press('Delete permanently');
 
     expect(await app.findByText('Your account is closed')).toBeOnTheScreen();

@@ -13,6 +13,7 @@ import { readRecords } from '../../fixtures/documents';
 import { createTestUser, type TestUser } from '../../fixtures/users';
 import { renderApp, renderApps, type TestApp } from '../../support/renderApp';
 
+const NETWORK_ERROR = 'Check your connection and try again.';
 let requester: TestUser;
 
 async function fillRequestForm(app: TestApp) {
@@ -48,7 +49,7 @@ it('keeps the input after a lost response, and a retry makes one request', async
 
   app.dropNextCallableResponse();
   await app.press('Post request');
-  await app.findByText('Check your connection and try again.');
+  await app.findByText(NETWORK_ERROR);
   expect(app.getByDisplayValue('General Hospital')).toBeOnTheScreen();
   await app.press('Try again');
 
@@ -83,6 +84,31 @@ it('lets both sides call after "I can donate"', async () => {
 
   expect(donorApp.device.dialledPhones).toEqual([requester.phone]);
   expect(requesterApp.device.dialledPhones).toEqual([donor.phone]);
+});
+
+it('shows the requester after "I can donate" when the response is lost', async () => {
+  const link = `blood/requests/${await postBloodRequest(requester)}`;
+  const app = await renderApp({ link, user: await createDonor() });
+  await app.press('I can donate');
+
+  app.dropNextCallableResponse();
+  await app.press('Yes, share my number');
+  await app.findByText(NETWORK_ERROR);
+
+  expect(await app.findByText(requester.name)).toBeOnTheScreen();
+  expect(await readRecords('bloodResponses')).toHaveLength(1);
+});
+
+it('shows a request as closed when the response to closing it is lost', async () => {
+  const link = `blood/requests/${await postBloodRequest(requester)}`;
+  const app = await renderApp({ link, user: requester });
+  await app.press('Not needed');
+
+  app.dropNextCallableResponse();
+  await app.press('Close request');
+  await app.findByText(NETWORK_ERROR);
+
+  expect(await app.findByText('Closed')).toBeOnTheScreen();
 });
 
 it('removes a fulfilled request from the list', async () => {

@@ -21,6 +21,7 @@ import {
 import { COMPOSER_LABEL, sendChatMessage } from '../../support/chatActions';
 
 const LISTING_LINK = 'listings/meghna';
+const NETWORK_ERROR = 'Check your connection and try again.';
 const THREAD_LIST_LINK = 'activity?tab=messages';
 
 let resident: TestUser;
@@ -132,6 +133,20 @@ describe('an existing conversation', () => {
     expect(app.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  it('keeps a message while the connection is cut, and stores it once on reconnection', async () => {
+    const { app, thread } = await openExistingThread(provider);
+    await app.fill(COMPOSER_LABEL, 'Until ten');
+
+    app.setBackendReachable(false);
+    fireEvent.press(app.getByRole('button', { name: 'Send' }));
+    await app.findByText(/You are offline/);
+    expect(app.getByText('Until ten')).toBeOnTheScreen();
+    app.setBackendReachable(true);
+
+    await app.findByLabelText('Sent');
+    expect(await readMessages(thread.id)).toHaveLength(2);
+  });
+
   it('stores the draft as soon as the app enters the background', async () => {
     const { app } = await openExistingThread(resident);
     const appStateListeners = jest
@@ -224,6 +239,18 @@ describe('block and report', () => {
     expect(await readThread(thread.id)).toMatchObject({ blockerIds: [] });
   });
 
+  it('shows a block when its response is lost', async () => {
+    const { app } = await openExistingThread(provider);
+    await app.press('More options');
+    await app.press(/Block this person/);
+
+    app.dropNextCallableResponse();
+    await app.press('Block');
+    await app.findByText(NETWORK_ERROR);
+
+    expect(await app.findByText(/^You blocked this person/)).toBeOnTheScreen();
+  });
+
   it('stores one report when a failed submission is retried', async () => {
     const { app } = await openExistingThread(provider);
     await app.press('More options');
@@ -231,7 +258,7 @@ describe('block and report', () => {
     await app.fill('In your own words', 'Asked for my PIN');
     app.dropNextCallableResponse();
     await app.press('Send report');
-    await app.findByText('Check your connection and try again.');
+    await app.findByText(NETWORK_ERROR);
 
     await app.press('Send report');
 
