@@ -1,4 +1,6 @@
-import { auth, db } from '../../functions/src/core/admin';
+import { phoneIndexCollection } from '../../functions/src/accounts/phoneIndex';
+import { userCollection } from '../../functions/src/accounts/users';
+import { auth } from '../../functions/src/core/admin';
 import type { User } from '../../src/domain/accounts/user';
 import { toDocumentData } from '../../src/domain/documents/timestamps';
 import { getSampleEmail, SAMPLE_PASSWORD } from './logins';
@@ -25,9 +27,9 @@ export async function createAccount(
     email: getSampleEmail(user.id),
     password: SAMPLE_PASSWORD,
   });
-  await db.collection('users').doc(user.id).set(toDocumentData(user));
+  await userCollection.doc(user.id).set(toDocumentData(user));
   if (user.phone) {
-    await db.collection('phoneIndex').doc(user.phone).set({ uid: user.id });
+    await phoneIndexCollection.doc(user.phone).set({ uid: user.id });
   }
   return user;
 }

@@ -1,6 +1,8 @@
 import { addBlock } from '../../functions/src/blocks/records';
 import { db } from '../../functions/src/core/admin';
 import { requireRecord } from '../../functions/src/core/documents';
+import { listingCollection } from '../../functions/src/listingIndex/publisher';
+import { ANONYMISED_FIELDS } from '../../functions/src/messages/accountHooks';
 import type { Listing } from '../../src/domain/listings/listing';
 import {
   createEmptyThread,
@@ -20,6 +22,7 @@ interface SampleThread {
   /** How many of the last messages are unread. */
   unreadCount?: number;
   isResolved?: boolean;
+  isProviderDeleted?: boolean;
   /** The login that has blocked `resident`. */
   blocker?: SampleLogin;
   messages: [sender: SampleLogin, ageMinutes: number, body: string][];
@@ -78,6 +81,22 @@ const SAMPLE_THREADS: SampleThread[] = [
     ],
   },
   {
+    id: 'thread-suspended',
+    resident: 'suspended',
+    listingId: 'rental-meghna-car',
+    messages: [
+      ['suspended', 8700, 'কাল সকালে কুমিল্লা যাওয়ার গাড়ি হবে?'],
+      ['provider', 8690, 'দুঃখিত, কাল সব গাড়ি ভাড়া হয়ে গেছে।'],
+    ],
+  },
+  {
+    id: 'thread-deleted',
+    resident: 'resident',
+    listingId: 'rental-meghna-car',
+    isProviderDeleted: true,
+    messages: [['resident', 20000, 'বিয়ের জন্য দুটি মাইক্রোবাস পাওয়া যাবে?']],
+  },
+  {
     id: 'support-provider',
     resident: 'provider',
     messages: [
@@ -89,6 +108,7 @@ const SAMPLE_THREADS: SampleThread[] = [
         32,
         'পেয়েছি। গতকাল তথ্য বদলানোয় আবার যাচাই চলছে। অনুমোদন হলেই জানতে পারবেন।',
       ],
+      ['provider', 30, 'কতক্ষণ লাগতে পারে?'],
     ],
   },
   {
@@ -129,7 +149,7 @@ async function readSubject(listingId: string | undefined) {
   if (!listingId) {
     return SUPPORT_SUBJECT;
   }
-  const snapshot = await db.collection('listings').doc(listingId).get();
+  const snapshot = await listingCollection.doc(listingId).get();
   return getListingSubject(requireRecord<Listing>(snapshot));
 }
 
@@ -144,6 +164,10 @@ async function saveSampleThread(sample: SampleThread, now: number) {
       ...createEmptyThread(id, await readSubject(listingId), resident, now),
       blockerIds: blocker ? [getUid(blocker)] : [],
       resolvedThroughAt: sample.isResolved ? now : null,
+      ...(sample.isProviderDeleted && {
+        ...ANONYMISED_FIELDS.providerId,
+        isClosed: true,
+      }),
     },
     messages.map(([sender, ageMinutes, body], index) => ({
       senderId: getUid(sender),

@@ -35,6 +35,7 @@ export const HIDDEN_MEMBER: SampleMember = {
   about: 'পেশায় চিকিৎসক। অবসরে ছবি আঁকি।',
   photo: { scarfColor: '#0369A1', isPublic: false },
   visible: false,
+  interests: { outgoing: 'accepted' },
 };
 
 export const OTHER_MEMBERS: SampleMember[] = [

@@ -86,11 +86,6 @@ export const scenes: Scene[] = [
     path: 'blood/requests/unanswered',
     login: 'donor',
   },
-  {
-    name: 'request-no-profile',
-    path: 'blood/requests/unanswered',
-    login: 'resident',
-  },
   { name: 'request-removed', path: 'blood/requests/deleted' },
   { name: 'request-form', path: 'blood/new-request' },
   {

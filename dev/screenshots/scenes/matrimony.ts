@@ -46,12 +46,6 @@ const memberScenes: Scene[] = [
 export const scenes: Scene[] = [
   { name: 'intro', path: 'matrimony' },
   {
-    name: 'loading',
-    path: 'matrimony',
-    login: 'member',
-    network: 'stalled',
-  },
-  {
     name: 'error',
     path: 'matrimony',
     login: 'member',
@@ -74,6 +68,11 @@ export const scenes: Scene[] = [
   {
     name: 'interests-empty',
     path: 'matrimony?tab=interests',
+    login: 'provider',
+  },
+  {
+    name: 'interests-hidden',
+    path: 'matrimony?tab=interests&list=accepted',
     login: 'provider',
   },
   { name: 'profile-hidden', path: 'matrimony?tab=profile', login: 'provider' },

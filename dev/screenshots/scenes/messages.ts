@@ -99,15 +99,6 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'chat-confirm-block',
-    path: THREAD_PATH,
-    login: 'resident',
-    async act(context) {
-      await openMenu(context);
-      await context.press(context.t('messages.block.action'));
-    },
-  },
-  {
     name: 'chat-offline',
     path: THREAD_PATH,
     login: 'provider',
@@ -120,6 +111,12 @@ export const scenes: Scene[] = [
     path: 'threads/thread-land',
     login: 'provider',
   },
+  {
+    name: 'chat-suspended',
+    path: 'threads/thread-suspended',
+    login: 'suspended',
+  },
+  { name: 'chat-deleted', path: 'threads/thread-deleted', login: 'resident' },
   { name: 'chat-signed-out', path: THREAD_PATH },
   { name: 'chat-unavailable', path: THREAD_PATH, login: 'newcomer' },
   {
@@ -140,7 +137,6 @@ export const scenes: Scene[] = [
     act: ({ page }) =>
       page.getByRole('button', { expanded: false }).nth(1).click(),
   },
-  { name: 'support-chat', path: 'support/chat', login: 'provider' },
   {
     name: 'support-chat-new',
     path: 'support/chat',
@@ -158,6 +154,12 @@ export const scenes: Scene[] = [
     act: simulateAgentTyping,
   },
   { name: 'queue', path: 'support/queue', login: 'agent' },
+  {
+    name: 'queue-empty',
+    path: 'support/queue',
+    login: 'agent',
+    act: ({ press, t }) => press(t('messages.queue.statuses.answered'), 'tab'),
+  },
   {
     name: 'queue-chat',
     path: 'threads/support-provider',
