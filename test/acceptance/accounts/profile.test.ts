@@ -36,7 +36,7 @@ it('keeps a new name while the connection is cut, and saves it on reconnection',
 
   app.setBackendReachable(false);
   fireEvent.press(app.getByRole('button', { name: 'Save' }));
-  await app.findByText(/You are offline/);
+  await app.findByRole('button', { name: 'Save', busy: true });
   expect(app.getByDisplayValue('Mitu Akter')).toBeOnTheScreen();
   app.setBackendReachable(true);
 

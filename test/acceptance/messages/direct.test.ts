@@ -139,7 +139,7 @@ describe('an existing conversation', () => {
 
     app.setBackendReachable(false);
     fireEvent.press(app.getByRole('button', { name: 'Send' }));
-    await app.findByText(/You are offline/);
+    await app.findByLabelText('Sending');
     expect(app.getByText('Until ten')).toBeOnTheScreen();
     app.setBackendReachable(true);
 
