@@ -40,6 +40,7 @@ const acceptanceProject = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|standard-navigation))',
   ],
+  clearMocks: true,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jest/acceptanceSetup.ts'],
 };
