@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
+import { sizes, spacing } from '../../src/config/theme';
 import type { Language } from '../../src/domain/text/language';
 import { createLanguageFormatter } from '../../src/i18n/formatter';
 import { ports } from '../emulators/environment';
@@ -42,7 +43,9 @@ function createSceneContext(page: Page, language: Language): SceneContext {
         .and(page.locator('input:visible, textarea:visible'))
         .fill(text),
     async scrollToEnd() {
-      await page.mouse.move(8, 400);
+      // The pointer goes to the gutter, where no nested view takes the wheel event.
+      const margin = (page.viewportSize()!.width - sizes.maxContentWidth) / 2;
+      await page.mouse.move(Math.max(0, margin) + spacing.sm, 400);
       await page.mouse.wheel(0, 100_000);
     },
   };
