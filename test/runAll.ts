@@ -1,7 +1,9 @@
-/** Runs every test layer, in concurrent groups that each have their own emulators. */
+/** `npm test`: the static checks, then every test layer in concurrent groups with their own emulators. */
 import { portOffset } from '../dev/emulators/environment';
 import { runCommand } from '../dev/processes/lifecycle';
 import { runProcess } from '../dev/processes/runProcess';
+
+const STATIC_CHECK_SCRIPTS = ['lint', 'format:check', 'typecheck'];
 
 /** Keeps the groups' ports apart from each other and from those of `npm run dev`. */
 const PORT_OFFSET_STEP = 10;
@@ -13,26 +15,41 @@ const PROJECT_GROUPS = [
   ['native-projects', 'native-android', 'native-ios', 'preview'],
 ];
 
-runCommand(async () => {
-  const exitCodes = await Promise.all(
-    PROJECT_GROUPS.map((projects, index) =>
-      runProcess(
-        'node',
-        [
-          '--import',
-          'tsx',
-          'test/run.ts',
-          '--selectProjects',
-          ...projects,
-          'production',
-        ],
-        {
-          MOHONA_PORT_OFFSET: String(
-            portOffset + (index + 1) * PORT_OFFSET_STEP,
-          ),
-        },
+function runStaticCheck(script: string): Promise<number> {
+  return runProcess('npm', ['run', script]);
+}
+
+function runProjectGroup(
+  projects: string[],
+  groupIndex: number,
+): Promise<number> {
+  return runProcess(
+    'node',
+    [
+      '--import',
+      'tsx',
+      'test/run.ts',
+      '--selectProjects',
+      ...projects,
+      'production',
+    ],
+    {
+      MOHONA_PORT_OFFSET: String(
+        portOffset + (groupIndex + 1) * PORT_OFFSET_STEP,
       ),
-    ),
+    },
   );
-  return Math.max(...exitCodes);
+}
+
+async function getHighestExitCode(runs: Promise<number>[]): Promise<number> {
+  return Math.max(...(await Promise.all(runs)));
+}
+
+runCommand(async () => {
+  const exitCode = await getHighestExitCode(
+    STATIC_CHECK_SCRIPTS.map(runStaticCheck),
+  );
+  return exitCode === 0
+    ? getHighestExitCode(PROJECT_GROUPS.map(runProjectGroup))
+    : exitCode;
 });
