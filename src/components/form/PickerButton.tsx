@@ -1,5 +1,5 @@
-import { Keyboard } from 'react-native';
-import { colors } from '../../config/theme';
+import { Keyboard, StyleSheet } from 'react-native';
+import { colors, spacing } from '../../config/theme';
 import { useFormatter } from '../../i18n/useFormatter';
 import { AppText } from '../AppText';
 import { InlineIcon, type IconName } from '../Icon';
@@ -40,10 +40,14 @@ export function PickerButton({
       style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}
     >
       {icon && <InlineIcon name={icon} size={20} color={colors.textCaption} />}
-      <Column fill>
+      <Column fill style={styles.value}>
         <AppText color={valueText ? 'text' : 'textCaption'}>{text}</AppText>
       </Column>
       <InlineIcon name="chevron-down" size={18} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { paddingVertical: spacing.sm },
+});
