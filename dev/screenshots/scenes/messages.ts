@@ -52,13 +52,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'chat-error',
-    path: 'support',
+    path: 'support/chat',
     login: 'resident',
-    async act({ page, press, t }) {
-      await page.context().setOffline(true);
-      await press(t('messages.support.openChat'));
-      await page.getByText(t('common.loadFailed')).waitFor();
-    },
+    network: 'unreachable',
   },
   {
     name: 'chat-reconnecting',

@@ -62,10 +62,12 @@ function MissingConversation({ state }: { state: AsyncState<unknown> }) {
 
 /** The user's own conversation about `subject`, whose thread may not exist yet. */
 function ResidentConversation({ subject }: { subject: ThreadSubject }) {
-  const { status, user } = useSession();
+  const { status, uid, user } = useSession();
   const threadState = useSubscription(
     subscribeToResidentThread,
-    user && { uid: user.id, kind: subject.kind, listingId: subject.listingId },
+    uid === null
+      ? null
+      : { uid, kind: subject.kind, listingId: subject.listingId },
   );
   const isGuest = !user && status !== 'loading';
   return (
