@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { spacing } from '../../config/theme';
 import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { AccountMenu } from './profile/AccountMenu';
 import { ContentMenu } from './profile/ContentMenu';
@@ -14,10 +12,10 @@ import { HelpMenu } from './profile/HelpMenu';
 import { ProfileHeader } from './profile/ProfileHeader';
 import { SettingsMenu } from './profile/SettingsMenu';
 import { StaffMenu } from './profile/StaffMenu';
+import { SuspensionNotice } from './profile/SuspensionNotice';
 
 export function ProfileScreen() {
   const { t } = useFormatter();
-  const navigation = useAppNavigation();
   const session = useSession();
   const { user } = session;
   return (
@@ -25,17 +23,7 @@ export function ProfileScreen() {
       <ScrollContent key={session.uid} isFullBleed>
         <ProfileHeader session={session} />
         <Column gap="lg" style={styles.menus}>
-          {user?.accountState === 'suspended' && (
-            <Notice
-              isError
-              icon="ban"
-              message={t('accounts.profile.suspended')}
-              action={{
-                label: t('accounts.profile.appeal'),
-                onPress: () => navigation.navigate('SupportChat'),
-              }}
-            />
-          )}
+          {user?.accountState === 'suspended' && <SuspensionNotice />}
           {user && user.role !== 'resident' && <StaffMenu role={user.role} />}
           <ContentMenu isSignedIn={user !== null} />
           <SettingsMenu user={user} />
