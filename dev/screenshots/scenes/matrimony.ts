@@ -70,11 +70,6 @@ export const scenes: Scene[] = [
     path: 'matrimony?tab=interests',
     login: 'provider',
   },
-  {
-    name: 'interests-hidden',
-    path: 'matrimony?tab=interests&list=accepted',
-    login: 'provider',
-  },
   { name: 'profile-hidden', path: 'matrimony?tab=profile', login: 'provider' },
   ...memberScenes.map((scene): Scene => ({ ...scene, login: 'member' })),
 ];
