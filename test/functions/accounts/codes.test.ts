@@ -15,12 +15,14 @@ import { createWrongCode } from '../../fixtures/accounts';
 import { callAs } from '../../fixtures/callables';
 import { readRecords } from '../../fixtures/documents';
 import { createTestUser } from '../../fixtures/users';
+import { setUpErrorLog } from '../../support/errorLog';
 import { setUpSmsInbox } from '../../support/smsInbox';
 
 const phone = '01000000001';
 const scope: CodeScope = { phone, purpose: 'signIn' };
 const now = toTimestamp('2030-01-10', '10:00');
 const inbox = setUpSmsInbox();
+setUpErrorLog();
 
 async function receiveCode(sentAt = now, codeScope = scope): Promise<string> {
   await sendCode(codeScope, 'en', sentAt);
@@ -38,12 +40,6 @@ async function submitWrongCodes(code: string, attemptCount: number) {
     });
   }
 }
-
-beforeEach(() => {
-  jest
-    .spyOn(jest.requireActual('firebase-functions/logger'), 'error')
-    .mockImplementation();
-});
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -10,10 +10,12 @@ import {
 import { runPurge, serializeDatabase } from '../../fixtures/deletion';
 import { createDeparture } from '../../fixtures/schedules';
 import { createTestUser } from '../../fixtures/users';
+import { setUpErrorLog } from '../../support/errorLog';
 import { setUpSmsInbox } from '../../support/smsInbox';
 import { waitUntil } from '../../support/waitUntil';
 
 setUpSmsInbox();
+setUpErrorLog();
 
 async function findDocumentsContaining(values: string[]): Promise<string[]> {
   const documents = await serializeDatabase();
@@ -47,9 +49,6 @@ describe('an account that used every feature', () => {
   });
 
   it('is in no document once the next run completes an interrupted purge', async () => {
-    jest
-      .spyOn(jest.requireActual('firebase-functions/logger'), 'error')
-      .mockImplementation();
     jest
       .spyOn(messagesFeature.accountHooks!, 'purge')
       .mockRejectedValueOnce(new Error('unavailable'));

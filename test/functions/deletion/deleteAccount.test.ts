@@ -14,11 +14,13 @@ import { runPurge } from '../../fixtures/deletion';
 import { createListing } from '../../fixtures/directory';
 import { readPublishedIds } from '../../fixtures/listingIndex';
 import { createTestUser } from '../../fixtures/users';
+import { setUpErrorLog } from '../../support/errorLog';
 import { setUpSmsInbox } from '../../support/smsInbox';
 import { waitUntil } from '../../support/waitUntil';
 
 const now = Date.now();
 const inbox = setUpSmsInbox();
+setUpErrorLog();
 
 async function createDeletedUser(
   overrides: Partial<User> = {},
@@ -136,9 +138,6 @@ describe('purgeDeletedAccounts', () => {
   it('purges later accounts when one fails', async () => {
     const failingUser = await createDeletedUser({}, now - 1);
     const laterUser = await createDeletedUser();
-    jest
-      .spyOn(jest.requireActual('firebase-functions/logger'), 'error')
-      .mockImplementation();
     jest
       .spyOn(photosFeature.accountHooks!, 'purge')
       .mockRejectedValueOnce(new Error('unavailable'));

@@ -143,13 +143,18 @@ describe('what the client SDK gives a member about another', () => {
         limit(10),
       ),
     );
-    const results = await Promise.all([
-      invokeCallable(clients, browseMembersContract, brideFilter),
-      invokeCallable(clients, getMemberContract, { memberId: bride.memberId }),
-      ...INTEREST_LISTS.map(list =>
-        invokeCallable(clients, listInterestsContract, { list }),
-      ),
-    ]);
+    // In sequence, because the emulator starts a process for each parallel call.
+    const results: unknown[] = [
+      await invokeCallable(clients, browseMembersContract, brideFilter),
+      await invokeCallable(clients, getMemberContract, {
+        memberId: bride.memberId,
+      }),
+    ];
+    for (const list of INTEREST_LISTS) {
+      results.push(
+        await invokeCallable(clients, listInterestsContract, { list }),
+      );
+    }
     return JSON.stringify([
       results,
       notifications.docs.map(document => [document.id, document.data()]),
