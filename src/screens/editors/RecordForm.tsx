@@ -98,6 +98,7 @@ export function RecordForm<Input extends FieldValues, Output>({
       title={target.title}
       offlineReason={t('moderation.editor.offline')}
       submitLabel={t('common.save')}
+      summary={<ErrorNotice error={deletion.error} />}
       formState={form.formState}
       mutation={{
         error: saving.error,
@@ -106,7 +107,6 @@ export function RecordForm<Input extends FieldValues, Output>({
       onSubmit={saveRecord}
     >
       {children}
-      <ErrorNotice error={deletion.error} />
       {target.record && (
         <Button
           label={t('common.delete')}

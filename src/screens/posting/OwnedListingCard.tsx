@@ -109,11 +109,6 @@ export function OwnedListingCard({ listing }: { listing: StoredListing }) {
       <StatusExplanation listing={listing} />
       <ModeratorReason listing={listing} />
       <Row wrap>
-        <CardButton
-          label={t('common.edit')}
-          listingTitle={title}
-          onPress={() => navigation.navigate('ListingEditor', params)}
-        />
         {statusActionName && (
           <CardButton
             label={t(`posting.mine.${statusActionName}`)}
@@ -128,12 +123,20 @@ export function OwnedListingCard({ listing }: { listing: StoredListing }) {
             onPress={() => navigation.navigate('ClosedDates', params)}
           />
         )}
-        <IconButton
-          {...actions.delete}
-          icon="trash-outline"
-          label={`${t('common.delete')}: ${title}`}
-          appearance="red"
-        />
+        {/* Grouped, so that Delete never wraps onto a line of its own. */}
+        <Row style={styles.button}>
+          <CardButton
+            label={t('common.edit')}
+            listingTitle={title}
+            onPress={() => navigation.navigate('ListingEditor', params)}
+          />
+          <IconButton
+            {...actions.delete}
+            icon="trash-outline"
+            label={`${t('common.delete')}: ${title}`}
+            appearance="red"
+          />
+        </Row>
       </Row>
     </Card>
   );

@@ -72,7 +72,7 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>) {
                 icon="globe"
                 tone="green"
                 title={t('content.guides.website')}
-                subtitle={guide.url}
+                subtitle={guide.url.replace('https://', '')}
                 onPress={() => openUrl(guide.url)}
               />
             )}
