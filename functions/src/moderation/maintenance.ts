@@ -31,7 +31,6 @@ export async function reconcileOpenReports(now: number): Promise<void> {
       .where('createdAt', '>=', new Date(now - MAX_REPORT_AGE_MS))
       .get(),
   );
-  for (const listingId of new Set(reports.map(report => report.listingId))) {
-    await pauseIfReported(listingId, now);
-  }
+  const listingIds = new Set(reports.map(report => report.listingId));
+  await Promise.all(Array.from(listingIds, id => pauseIfReported(id, now)));
 }
