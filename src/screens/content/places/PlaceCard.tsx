@@ -28,7 +28,9 @@ export function PlaceCard({ place, onPress }: PlaceProps) {
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>
-        <View style={[styles.picture, !!coverPhotoId && styles.photo]}>
+        <View
+          style={[styles.picture, coverPhotoId ? styles.photo : styles.icon]}
+        >
           <Icon
             name={PLACE_APPEARANCE.icon}
             size={44}
@@ -79,11 +81,11 @@ export function PlaceRow({ place, onPress }: PlaceProps) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   picture: {
-    height: 96,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: tones.sky.background,
   },
-  photo: { height: 180 },
+  photo: { aspectRatio: 2 },
+  icon: { height: 96 },
   text: { padding: spacing.md },
 });
