@@ -66,6 +66,7 @@ export const scenes: Scene[] = [
   {
     name: 'ticket-closed-date',
     path: `tickets/launch-meghna-rani/${getDate(5)}/launch-chandpur/launch-sadarghat`,
+    act: ({ page }) => page.getByRole('alert').waitFor(),
   },
   {
     name: 'ticket-refused',
