@@ -19,7 +19,10 @@ const today = getDhakaDate(Date.now());
 /** The list depends on the time of day, so its scenes set the phone's clock. */
 function createClockSettings(dayOffset: number, time: ClockTime) {
   return {
-    clockOffsetMs: toTimestamp(addDays(today, dayOffset), time) - Date.now(),
+    // Read when the scene opens, so that a long run does not advance its time.
+    get clockOffsetMs() {
+      return toTimestamp(addDays(today, dayOffset), time) - Date.now();
+    },
   };
 }
 
