@@ -158,7 +158,7 @@ export const bookings = {
     title: 'Passenger list',
     previousDay: 'Previous day',
     nextDay: 'Next day',
-    searchHint: 'Code, name, phone',
+    searchHint: 'Code or name',
     summary: 'Seats accepted: {{accepted}} · pending: {{pending}}',
     empty: 'No passengers on this date',
     emptyHint: 'Pending and accepted requests appear here.',
