@@ -11,7 +11,11 @@ import {
   toTimestamp,
 } from '../../../src/domain/time/dhakaTime';
 import { createLanguageFormatter } from '../../../src/i18n/formatter';
-import { requestListingAs, requestTicketAs } from '../../fixtures/bookings';
+import {
+  closeDateAs,
+  requestListingAs,
+  requestTicketAs,
+} from '../../fixtures/bookings';
 import { createListing } from '../../fixtures/directory';
 import { readRecords } from '../../fixtures/documents';
 import { createDeparture } from '../../fixtures/schedules';
@@ -280,6 +284,18 @@ describe('a ticket', () => {
     expect(await readRecords('bookings')).toMatchObject([
       { seats: 2, priceBDT: 1800 },
     ]);
+  });
+
+  it('shows no seat count on a closed date', async () => {
+    await createDeparture({ id: 'launch', managerId: provider.id });
+    const app = await renderApp({ link });
+    await app.findByText('10 seats left');
+
+    await closeDateAs(provider, { departureId: 'launch' }, date);
+
+    await waitFor(() =>
+      expect(app.queryByText('10 seats left')).not.toBeOnTheScreen(),
+    );
   });
 
   it('is requested without a class once the departure has none', async () => {

@@ -88,8 +88,8 @@ export function TicketRequestForm({
   const trip = findTrip(departure, tripKey);
   const run = { departure, serviceDate };
   const getSeatAvailability = useSeatAvailability([run]);
-  const availableSeatCount =
-    getSeatAvailability(run)?.availableSeatCount ?? null;
+  const { isClosed, availableSeatCount = null } =
+    getSeatAvailability(run) ?? {};
 
   return (
     <RequestScreen
@@ -137,7 +137,7 @@ export function TicketRequestForm({
       <Field
         label={t('bookings.ticket.seats')}
         hint={
-          trip && availableSeatCount !== null
+          trip && !isClosed && availableSeatCount !== null
             ? t('bookings.ticket.availableSeats', { count: availableSeatCount })
             : undefined
         }
