@@ -9,7 +9,7 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
-interface DialogState {
+export interface DialogState {
   toast: { message: string; isError: boolean } | null;
   confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
   /** The number to show on a device without a dialer. */
