@@ -1,4 +1,5 @@
 import { db } from '../../functions/src/core/admin';
+import { listingCollection } from '../../functions/src/listingIndex/publisher';
 import { createBulkWriteMarker } from '../../functions/src/listingIndex/trigger';
 import { markPhotosAttached } from '../../functions/src/photos/storage';
 import { toDocumentData } from '../../src/domain/documents/timestamps';
@@ -9,7 +10,7 @@ export async function saveListings(listings: Listing[]): Promise<void> {
   const batch = db.batch();
   const marker = createBulkWriteMarker();
   for (const listing of listings) {
-    const reference = db.collection('listings').doc(listing.id);
+    const reference = listingCollection.doc(listing.id);
     batch.set(reference, toDocumentData({ ...listing, ...marker }));
     markPhotosAttached(batch, listing.photos, reference.path);
   }

@@ -4,7 +4,7 @@ import {
   type User,
 } from '../../../src/domain/accounts/user';
 import { AppError } from '../../../src/domain/callables/AppError';
-import { db } from './admin';
+import { userCollection } from '../accounts/users';
 import { toRecord } from './documents';
 
 export type UserWithPhone = User & { phone: string };
@@ -26,7 +26,7 @@ export interface Callers {
 export type Access = keyof Callers;
 
 export async function readUser(uid: string): Promise<User | null> {
-  const user = toRecord<User>(await db.collection('users').doc(uid).get());
+  const user = toRecord<User>(await userCollection.doc(uid).get());
   return user && { ...user, area: userSchema.shape.area.parse(user.area) };
 }
 
