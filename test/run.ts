@@ -13,8 +13,5 @@ runCommand(async () => {
     smsGateway: ports.smsGateway,
   });
   await launchEmulators();
-  return runProcess('jest', process.argv.slice(2), {
-    // React's development build allocates quickly, and the default of 16 MB is collected too often.
-    NODE_OPTIONS: '--max-semi-space-size=64',
-  });
+  return runProcess('jest', process.argv.slice(2));
 });

@@ -15,6 +15,9 @@ const PROJECT_GROUPS = [
   ['native-projects', 'native-android', 'native-ios', 'preview'],
 ];
 
+// The compilers and React allocate quickly, so the default of 16 MB is collected too often.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
+
 function runStaticCheck(script: string): Promise<number> {
   return runProcess('npm', ['run', script]);
 }
@@ -29,6 +32,7 @@ function runProjectGroup(
       '--import',
       'tsx',
       'test/run.ts',
+      '--config=jest.combined.config.js',
       '--selectProjects',
       ...projects,
       'production',

@@ -1,0 +1,3 @@
+import { describeTestFiles } from '../jest/describeTestFiles';
+
+describeTestFiles(__dirname);
