@@ -1,3 +1,4 @@
+import { fetchFromEmulator } from '../../../dev/emulators/fetchFromEmulator';
 import { readUser } from '../../../functions/src/core/access';
 import {
   PASSWORD_QUOTA,
@@ -14,7 +15,7 @@ const inbox = setUpSmsInbox();
 let user: TestUser;
 
 async function postForm(fields: Record<string, string>): Promise<string> {
-  const response = await fetch(`${PAGE_URL}?language=en`, {
+  const response = await fetchFromEmulator(`${PAGE_URL}?language=en`, {
     method: 'POST',
     body: new URLSearchParams(fields),
   });
@@ -51,7 +52,7 @@ it.each([
 ])(
   'shows "$expectedText" for the query "$query"',
   async ({ query, expectedText }) => {
-    const response = await fetch(PAGE_URL + query);
+    const response = await fetchFromEmulator(PAGE_URL + query);
 
     expect(await response.text()).toContain(expectedText);
   },
@@ -145,5 +146,7 @@ it('shows markup in a field as text', async () => {
 });
 
 it('returns status 400 for a post without a form', async () => {
-  expect((await fetch(PAGE_URL, { method: 'POST' })).status).toBe(400);
+  expect((await fetchFromEmulator(PAGE_URL, { method: 'POST' })).status).toBe(
+    400,
+  );
 });

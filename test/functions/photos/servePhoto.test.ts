@@ -1,10 +1,11 @@
+import { fetchFromEmulator } from '../../../dev/emulators/fetchFromEmulator';
 import { readPhotoBytes } from '../../../functions/src/photos/storage';
 import { getPhotoPath, PHOTO_SIZES } from '../../../src/domain/photos/photo';
 import { FUNCTIONS_ORIGIN } from '../../fixtures/callables';
 import { createPhoto } from '../../fixtures/photos';
 
 function fetchPath(path: string, method = 'GET'): Promise<Response> {
-  return fetch(`${FUNCTIONS_ORIGIN}/${path}`, { method });
+  return fetchFromEmulator(`${FUNCTIONS_ORIGIN}/${path}`, { method });
 }
 
 describe('servePhoto', () => {
