@@ -6,7 +6,8 @@ import { EMULATOR_HOST } from '../fixtures/emulators';
 export async function startNetworkProxy(targetPort: number) {
   const clientSockets = new Set<Socket>();
   let isConnected = true;
-  let shouldDropResponse = false;
+  /** The next request that contains this text loses its response. */
+  let requestFilter: string | null = null;
 
   const server = createServer(client => {
     if (!isConnected) {
@@ -14,6 +15,7 @@ export async function startNetworkProxy(targetPort: number) {
       return;
     }
     const target = connect(targetPort, EMULATOR_HOST);
+    let shouldDropResponse = false;
     function closeSockets() {
       clientSockets.delete(client);
       client.destroy();
@@ -22,9 +24,14 @@ export async function startNetworkProxy(targetPort: number) {
     clientSockets.add(client);
     client.on('error', closeSockets).on('close', closeSockets).pipe(target);
     target.on('error', closeSockets).on('end', () => client.end());
+    client.on('data', chunk => {
+      if (requestFilter !== null && chunk.includes(requestFilter)) {
+        requestFilter = null;
+        shouldDropResponse = true;
+      }
+    });
     target.on('data', chunk => {
       if (shouldDropResponse) {
-        shouldDropResponse = false;
         closeSockets();
       } else {
         client.write(chunk);
@@ -44,8 +51,8 @@ export async function startNetworkProxy(targetPort: number) {
     port: (server.address() as AddressInfo).port,
     isConnected: () => isConnected,
     setConnected,
-    dropNextResponse() {
-      shouldDropResponse = true;
+    dropNextResponse(requestText = '') {
+      requestFilter = requestText;
     },
     stop() {
       setConnected(false);

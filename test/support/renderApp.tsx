@@ -116,8 +116,9 @@ async function createInstance(device: FakeDevice, options: LaunchOptions) {
       setBackendReachable(isOnline);
       act(() => setConnected(device, isOnline));
     },
-    /** The next callable runs on the server, but its response is lost. */
-    dropNextCallableResponse: functionsProxy.dropNextResponse,
+    /** The next call, of any callable or of `callableName`, runs on the server but loses its response. */
+    dropNextCallableResponse: (callableName?: string) =>
+      functionsProxy.dropNextResponse(callableName),
     /** Fails every callable while Firestore stays connected. */
     setFunctionsReachable: functionsProxy.setConnected,
     pressNotification: (url: string) =>

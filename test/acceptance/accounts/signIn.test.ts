@@ -203,6 +203,22 @@ describe('by email', () => {
     expect(await app.findByText(user.name)).toBeOnTheScreen();
   });
 
+  it('keeps the email while the connection is cut, and sends a reset link on a retry', async () => {
+    const user = await createTestUser();
+    const app = await openSignIn();
+    await enterCredentials(app, user.email, '');
+    await app.press('Forgot password?');
+    app.setBackendReachable(false);
+    await app.press('Send link');
+    await app.findByText(NETWORK_ERROR);
+
+    app.setBackendReachable(true);
+    await app.press('Send link');
+
+    await app.findByText(/a link is on its way/);
+    expect(await readResetRecipients()).toContain(user.email);
+  });
+
   it('sends a password reset link', async () => {
     const user = await createTestUser();
     const app = await openSignIn();

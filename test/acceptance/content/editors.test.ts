@@ -106,6 +106,22 @@ it('saves one event at its Dhaka time when a lost response is retried', async ()
   ]);
 });
 
+it('saves one contact when a lost response is retried', async () => {
+  const app = await renderApp({ user, link: 'moderation/contacts/edit' });
+  await app.press('Hospital', 'radio');
+  await app.fill('Name', 'River Hospital');
+  await app.fill('Phone', '01000000033');
+  app.dropNextCallableResponse();
+
+  await app.press('Save');
+  await app.press('Try again');
+
+  await app.findByText('Saved');
+  expect(await readRecords('emergencyContacts')).toMatchObject([
+    { name: 'River Hospital' },
+  ]);
+});
+
 it('saves a guide with several steps', async () => {
   await loadStarterCategories();
   const app = await renderApp({ user, link: 'moderation/guides/edit' });

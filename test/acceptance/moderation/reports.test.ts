@@ -73,6 +73,27 @@ describe('a reported listing', () => {
     ]);
   });
 
+  it('is paused once with the typed reason when a lost response is retried', async () => {
+    await addReports('shop', 1);
+    const app = await renderApp({
+      user: await createModerator(),
+      link: 'moderation/listings/shop',
+    });
+    await app.press('Pause');
+    await app.fill('In your own words', 'The shop has closed');
+    app.dropNextCallableResponse();
+    await app.press('Pause listing');
+    await app.findByText('Check your connection and try again.');
+
+    await app.press('Pause listing');
+
+    await app.findByText('Listing paused');
+    expect(await readRecord('listings/shop')).toMatchObject({
+      rejectReason: 'The shop has closed',
+    });
+    expect(await readRecords('auditLog')).toHaveLength(1);
+  });
+
   it('is restored by a moderator from its group of reports', async () => {
     await addReports('shop', 3);
     const app = await renderApp({
