@@ -17,6 +17,7 @@ export interface SceneContext extends Formatter {
 
 /** One state of one screen. Scenes share the sample district, so they must not change it. */
 export interface Scene {
+  /** Ends in `error` when `act` makes the screen fail to load. */
   name: string;
   /** The screen's deep link path. */
   path: string;

@@ -122,6 +122,19 @@ async function playScene(
   }
 }
 
+/** Otherwise a scene whose data fails to load would pass. */
+async function assertNoLoadError(
+  page: Page,
+  scene: Scene,
+  language: Language,
+): Promise<void> {
+  const isErrorExpected = scene.network || scene.name.endsWith('error');
+  const title = createLanguageFormatter(language).t('common.loadFailed');
+  if (!isErrorExpected && (await page.getByText(title).last().isVisible())) {
+    throw new Error(`scene ${scene.name} shows the load error state`);
+  }
+}
+
 /** Opens a page that shows one scene after another. `openScene` resolves the scene's errors. */
 export async function createSceneRunner(
   browser: Browser,
@@ -146,9 +159,9 @@ export async function createSceneRunner(
   }
 
   async function openScene(scene: Scene): Promise<string[]> {
-    await playScene(page, scene, language, cacheItems).catch(error =>
-      errors.push(String(error)),
-    );
+    await playScene(page, scene, language, cacheItems)
+      .then(() => assertNoLoadError(page, scene, language))
+      .catch(error => errors.push(String(error)));
     return errors.splice(0);
   }
 
