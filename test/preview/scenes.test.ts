@@ -13,6 +13,12 @@ import {
 import { startSmsGateway, type SmsGateway } from '../../dev/smsGateway';
 import { db } from '../../functions/src/core/admin';
 
+/** The first scene of each deep link. `npm run check:scenes` opens all scenes, in Bangla. */
+const scenes = loadScenes().filter(
+  (scene, _index, allScenes) =>
+    scene === allScenes.find(({ path }) => path === scene.path),
+);
+
 let previewProcess: ChildProcess;
 let browser: Browser;
 let smsGateway: SmsGateway;
@@ -29,7 +35,7 @@ beforeAll(async () => {
   await loadSampleDistrict();
   browser = await launchBrowser();
   runner = await createSceneRunner(browser, {
-    language: 'bn',
+    language: 'en',
     width: 390,
     textScale: 1,
   });
@@ -40,7 +46,7 @@ afterAll(() => {
   return Promise.all([browser.close(), smsGateway.stop(), db.terminate()]);
 });
 
-it.each(loadScenes())(
+it.each(scenes)(
   'opens $name without errors or accessibility violations',
   async scene => {
     const errors = await runner.openScene(scene);
