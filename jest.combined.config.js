@@ -1,10 +1,10 @@
 /**
  * The configuration of `npm test`. Jest loads and JIT-compiles every module again for each
- * test file, so the two layers with the most modules each run as one combined file.
+ * test file, so the layers with the most modules each run as one combined file.
  */
 const config = require('./jest.config');
 
-const COMBINED_PROJECTS = ['functions', 'acceptance'];
+const COMBINED_PROJECTS = ['rules', 'functions', 'acceptance'];
 
 module.exports = {
   ...config,

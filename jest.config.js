@@ -1,12 +1,14 @@
 const nativeConfig = require('./test/native/jest.config');
+const {
+  nodeTransform,
+  reactNativeTransform,
+} = require('./test/jest/esbuildTransforms');
 
 // Far from Asia/Dhaka, so that any use of the device's time zone fails a test.
 process.env.TZ = 'America/Los_Angeles';
 
-const ESBUILD_TRANSFORMER = '<rootDir>/test/jest/esbuildTransformer.js';
-
 /** Each lookup of a global crosses Jest's sandbox boundary, unless the global is injected. */
-const sandboxInjectedGlobals = ['Array', 'Math', 'Object', 'String', 'Symbol'];
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object', 'String'];
 
 function createNodeProject(name, options = {}) {
   return {
@@ -15,7 +17,7 @@ function createNodeProject(name, options = {}) {
     sandboxInjectedGlobals,
     roots: [`<rootDir>/test/${name}`],
     testMatch: ['**/*.test.ts'],
-    transform: { '\\.ts$': ESBUILD_TRANSFORMER },
+    transform: nodeTransform,
     ...options,
   };
 }
@@ -34,7 +36,7 @@ const acceptanceProject = {
   resolver: '<rootDir>/test/jest/acceptanceResolver.js',
   transform: {
     '/test/fixtures/.+\\.ts$': '<rootDir>/test/jest/fixtureTransformer.js',
-    '/node_modules/(@react-navigation|@shopify)/.+\\.js$': ESBUILD_TRANSFORMER,
+    ...reactNativeTransform,
     '\\.[jt]sx?$': 'babel-jest',
   },
   transformIgnorePatterns: [

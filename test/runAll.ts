@@ -1,4 +1,5 @@
 /** `npm test`: the static checks, then every test layer in concurrent groups with their own emulators. */
+import { getPriority, setPriority } from 'node:os';
 import { portOffset } from '../dev/emulators/environment';
 import { runCommand } from '../dev/processes/lifecycle';
 import { runProcess } from '../dev/processes/runProcess';
@@ -8,11 +9,21 @@ const STATIC_CHECK_SCRIPTS = ['lint', 'format:check', 'typecheck'];
 /** Keeps the groups' ports apart from each other and from those of `npm run dev`. */
 const PORT_OFFSET_STEP = 10;
 
+/** A niceness that halves a process's share of a busy core. */
+const LOWER_PRIORITY = 3;
+
 /** Jest project names. `production` checks the queries of its own group, so each ends with it. */
 const PROJECT_GROUPS = [
   ['acceptance'],
-  ['domain', 'rules', 'functions'],
-  ['native-projects', 'native-android', 'native-ios', 'preview'],
+  ['functions'],
+  [
+    'domain',
+    'rules',
+    'native-projects',
+    'native-android',
+    'native-ios',
+    'preview',
+  ],
 ];
 
 // The compilers and React allocate quickly, so the default of 16 MB is collected too often.
@@ -45,15 +56,23 @@ function runProjectGroup(
   );
 }
 
-async function getHighestExitCode(runs: Promise<number>[]): Promise<number> {
-  return Math.max(...(await Promise.all(runs)));
+function runProjectGroups(): Promise<number[]> {
+  return Promise.all(
+    PROJECT_GROUPS.map((projects, groupIndex) => {
+      const exitCode = runProjectGroup(projects, groupIndex);
+      // The first group takes longest, so the later ones inherit a lower priority.
+      setPriority(Math.max(getPriority(), LOWER_PRIORITY));
+      return exitCode;
+    }),
+  );
 }
 
 runCommand(async () => {
-  const exitCode = await getHighestExitCode(
+  const checkExitCodes = await Promise.all(
     STATIC_CHECK_SCRIPTS.map(runStaticCheck),
   );
-  return exitCode === 0
-    ? getHighestExitCode(PROJECT_GROUPS.map(runProjectGroup))
-    : exitCode;
+  if (checkExitCodes.some(exitCode => exitCode !== 0)) {
+    return 1;
+  }
+  return Math.max(...(await runProjectGroups()));
 });

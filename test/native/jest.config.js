@@ -1,8 +1,10 @@
 const { resolve } = require('node:path');
+const {
+  nodeTransform,
+  reactNativeTransform,
+} = require('../jest/esbuildTransforms');
 
 const rootDir = resolve(__dirname, '../..');
-
-const ESBUILD_TRANSFORMER = '<rootDir>/test/jest/esbuildTransformer.js';
 
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
@@ -27,12 +29,7 @@ function createProject(platform, otherPlatform) {
       `\\.${otherPlatform}\\.test\\.`,
     ],
     setupFiles: ['<rootDir>/test/native/support/mockLibraries.ts'],
-    // Babel, from the preset, compiles the rest. The acceptance tests run the app through Babel.
-    transform: {
-      '/node_modules/(@?firebase|@react-navigation|@shopify)/.+\\.m?js$':
-        ESBUILD_TRANSFORMER,
-      '/src/(screens|domain|i18n)/.+\\.tsx?$': ESBUILD_TRANSFORMER,
-    },
+    transform: reactNativeTransform,
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
@@ -46,7 +43,7 @@ const buildProject = {
   displayName: 'native-projects',
   rootDir,
   roots: ['<rootDir>/test/native/projects'],
-  transform: { '\\.ts$': ESBUILD_TRANSFORMER },
+  transform: nodeTransform,
 };
 
 module.exports = {

@@ -8,16 +8,17 @@ export function createAppQueries(root: ReactTestInstance) {
     ...queries,
     /** Waits for an enabled control and presses it. Of several, it takes the topmost: a sheet's. */
     async press(name: string | RegExp, role = 'button') {
-      const controls = await waitFor(() =>
-        queries.getAllByRole(role, { name, disabled: false }),
-      );
+      const controls = await queries.findAllByRole(role, {
+        name,
+        disabled: false,
+      });
       fireEvent.press(controls.at(-1)!);
     },
     /** Waits for the text input with this label and replaces its text. */
     async fill(label: string, text: string) {
       const input = await waitFor(() => {
         const match = queries
-          .getAllByLabelText(label)
+          .queryAllByLabelText(label)
           .findLast(element => element.props.onChangeText);
         if (!match) {
           throw new Error(`no text input has the label "${label}"`);
