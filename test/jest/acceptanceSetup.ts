@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import XMLHttpRequest from 'xhr2';
 import { resetEmulators } from '../fixtures/emulators';
+import { removeOrphanedListeners } from '../fixtures/listeners';
 import { closeAllApps } from '../support/renderApp';
 
 jest.mock(
@@ -45,4 +46,14 @@ beforeEach(() => {
   return resetEmulators();
 });
 
-afterEach(closeAllApps);
+/** Orphaned listeners slow down every write, but their removal is too slow for each test. */
+const TESTS_PER_LISTENER_REMOVAL = 10;
+let testCount = 0;
+
+afterEach(async () => {
+  await closeAllApps();
+  testCount += 1;
+  if (testCount % TESTS_PER_LISTENER_REMOVAL === 0) {
+    await removeOrphanedListeners();
+  }
+});
