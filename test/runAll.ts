@@ -1,5 +1,4 @@
 /** `npm test`: the static checks, then every test layer in concurrent groups with their own emulators. */
-import { getPriority, setPriority } from 'node:os';
 import { portOffset } from '../dev/emulators/environment';
 import { runCommand } from '../dev/processes/lifecycle';
 import { runProcess } from '../dev/processes/runProcess';
@@ -8,9 +7,6 @@ const STATIC_CHECK_SCRIPTS = ['lint', 'format:check', 'typecheck'];
 
 /** Keeps the groups' ports apart from each other and from those of `npm run dev`. */
 const PORT_OFFSET_STEP = 10;
-
-/** A niceness that halves a process's share of a busy core. */
-const LOWER_PRIORITY = 3;
 
 /** Jest project names. `production` checks the queries of its own group, so each ends with it. */
 const PROJECT_GROUPS = [
@@ -56,17 +52,6 @@ function runProjectGroup(
   );
 }
 
-function runProjectGroups(): Promise<number[]> {
-  return Promise.all(
-    PROJECT_GROUPS.map((projects, groupIndex) => {
-      const exitCode = runProjectGroup(projects, groupIndex);
-      // The first group takes longest, so the later ones inherit a lower priority.
-      setPriority(Math.max(getPriority(), LOWER_PRIORITY));
-      return exitCode;
-    }),
-  );
-}
-
 runCommand(async () => {
   const checkExitCodes = await Promise.all(
     STATIC_CHECK_SCRIPTS.map(runStaticCheck),
@@ -74,5 +59,5 @@ runCommand(async () => {
   if (checkExitCodes.some(exitCode => exitCode !== 0)) {
     return 1;
   }
-  return Math.max(...(await runProjectGroups()));
+  return Math.max(...(await Promise.all(PROJECT_GROUPS.map(runProjectGroup))));
 });
