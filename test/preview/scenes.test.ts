@@ -13,6 +13,9 @@ import {
 import { startSmsGateway, type SmsGateway } from '../../dev/smsGateway';
 import { db } from '../../functions/src/core/admin';
 
+/** Covers building the preview and loading the sample district. */
+const SETUP_TIMEOUT_MS = 240_000;
+
 /** The first scene of each deep link. `npm run check:scenes` opens all scenes, in Bangla. */
 const scenes = loadScenes().filter(
   (scene, _index, allScenes) =>
@@ -39,7 +42,7 @@ beforeAll(async () => {
     width: 390,
     textScale: 1,
   });
-});
+}, SETUP_TIMEOUT_MS);
 
 afterAll(() => {
   previewProcess.kill();
