@@ -12,7 +12,7 @@ import { activeBookingsQuery, bookingCollection } from './records';
 const PARTIES: BookingParty[] = ['requester', 'provider'];
 
 /** `reason` is removed for either party, because it may name the other. */
-const ANONYMOUS_FIELDS: Record<BookingParty, Partial<Booking>> = {
+const ANONYMISED_FIELDS: Record<BookingParty, Partial<Booking>> = {
   requester: {
     requesterId: null,
     requesterName: '',
@@ -73,7 +73,7 @@ async function anonymizeBooking(
     );
   }
   await booking.ref.update({
-    ...ANONYMOUS_FIELDS[party],
+    ...ANONYMISED_FIELDS[party],
     ...(isOwnListing && ANONYMOUS_LISTING_FIELDS),
   });
 }

@@ -1,5 +1,5 @@
 /** Actions without a form. Each form's cut connection is tested with its feature. */
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { createDonor } from '../../fixtures/blood';
 import { createListing, loadStarterCategories } from '../../fixtures/directory';
 import { readRecords } from '../../fixtures/documents';
@@ -32,11 +32,15 @@ async function pressWithLostResponse(
   await app.findByText('Check your connection and try again.');
 }
 
-/** Presses the topmost button called `name` before the app can detect the cut. */
-async function pressWhileDisconnected(app: TestApp, name: string) {
-  const buttons = await app.findAllByRole('button', { name, disabled: false });
+/** Presses the topmost control called `name` before the app can detect the cut. */
+async function pressWhileDisconnected(
+  app: TestApp,
+  name: string,
+  role = 'button',
+) {
+  const controls = await app.findAllByRole(role, { name, disabled: false });
   app.setBackendReachable(false);
-  fireEvent.press(buttons.at(-1)!);
+  fireEvent.press(controls.at(-1)!);
   app.setBackendReachable(true);
 }
 
@@ -252,6 +256,21 @@ describe('once a cut connection returns', () => {
     expect(await readRecords('donorProfiles')).toMatchObject([
       { lastDonatedAt: expect.any(Number) },
     ]);
+  });
+
+  it('stores a change of donor availability', async () => {
+    const app = await renderApp({
+      user: await createDonor(),
+      link: 'blood?tab=profile',
+    });
+
+    await pressWhileDisconnected(app, 'Available to donate', 'switch');
+
+    await waitFor(async () =>
+      expect(await readRecords('donorProfiles')).toMatchObject([
+        { available: false },
+      ]),
+    );
   });
 
   it('deletes a donor profile', async () => {

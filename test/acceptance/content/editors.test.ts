@@ -143,6 +143,36 @@ it('saves a guide with several steps', async () => {
   ]);
 });
 
+it('saves one guide when a lost response is retried', async () => {
+  await loadStarterCategories();
+  const app = await renderApp({ user, link: 'moderation/guides/edit' });
+  await app.fill('Name', 'Open a shop');
+  await app.press('Shown in: Choose');
+  await app.press('Business', 'radio');
+  await app.fill('Step 1', 'Find a room.');
+  app.dropNextCallableResponse();
+
+  await app.press('Save');
+  await app.press('Try again');
+
+  await app.findByText('Saved');
+  expect(await readRecords('guides')).toMatchObject([{ name: 'Open a shop' }]);
+});
+
+it('saves one place when a lost response is retried', async () => {
+  const app = await renderApp({ user, link: 'moderation/places/edit' });
+  await app.fill('Name', 'Old Tower');
+  await app.press('Area: Choose');
+  await app.press('Kachua', 'radio');
+  app.dropNextCallableResponse();
+
+  await app.press('Save');
+  await app.press('Try again');
+
+  await app.findByText('Saved');
+  expect(await readRecords('places')).toMatchObject([{ name: 'Old Tower' }]);
+});
+
 it('edits the history of a place', async () => {
   await saveReferenceRecords('places', [
     { id: 'tower', name: 'Old Tower', area: 'kachua' },

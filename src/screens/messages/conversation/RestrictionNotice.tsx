@@ -3,7 +3,7 @@ import { Notice } from '../../../components/Notice';
 import type { SendRestriction } from '../../../domain/messages/thread';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { AppealButton } from '../../common/AppealButton';
 import { usePartnerBlock } from './usePartnerBlock';
 
 function UnblockButton({ threadId }: { threadId: string }) {
@@ -33,22 +33,13 @@ export function RestrictionNotice({
   threadId,
 }: RestrictionNoticeProps) {
   const { t } = useFormatter();
-  const navigation = useAppNavigation();
   return (
     <>
       <Notice message={t(`messages.restrictions.${restriction}`)} />
       {restriction === 'blockedByUser' && !!threadId && (
         <UnblockButton threadId={threadId} />
       )}
-      {restriction === 'suspended' && (
-        <Button
-          label={t('accounts.contactSupport')}
-          icon="headset-outline"
-          variant="secondary"
-          isCompact
-          onPress={() => navigation.navigate('SupportChat')}
-        />
-      )}
+      {restriction === 'suspended' && <AppealButton />}
     </>
   );
 }
