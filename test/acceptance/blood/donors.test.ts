@@ -109,9 +109,11 @@ describe('own donor profile', () => {
 
     app.setBackendReachable(false);
     fireEvent.press(app.getByRole('button', { name: 'Save' }));
+    // Without the phone's report, WebChannel detects the cut after a random delay of up to 45 s.
+    app.setOnline(false);
     await app.findByText(/You are offline/);
     expect(app.getByRole('radio', { name: 'O-' })).toBeChecked();
-    app.setBackendReachable(true);
+    app.setOnline(true);
 
     await waitFor(async () =>
       expect(await readRecord(`donorProfiles/${user.id}`)).toMatchObject({
