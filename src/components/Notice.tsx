@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import { useFormatter } from '../i18n/useFormatter';
-import { AppText } from './AppText';
 import { Button, type Action } from './Button';
+import { DetailText } from './DetailText';
 import { InlineIcon, type IconName } from './Icon';
 import { Row } from './Layout';
 
@@ -36,7 +36,7 @@ export function Notice({
           size={20}
           color={isError ? colors.dangerText : colors.link}
         />
-        <AppText
+        <DetailText
           role={isError ? 'alert' : undefined}
           aria-live="polite"
           variant="small"
@@ -44,7 +44,7 @@ export function Notice({
           style={styles.message}
         >
           {message}
-        </AppText>
+        </DetailText>
       </Row>
       {action && <Button {...action} variant="link" isCompact />}
     </Row>

@@ -45,7 +45,7 @@ export const schedules: typeof english = {
     action: 'সহায়তা দলকে জানান',
   },
   stops: {
-    title: 'স্টেশন, স্টপ ও ঘাট',
+    title: 'স্টেশন, স্ট্যান্ড ও ঘাট',
     add: 'স্টপ যোগ করুন',
     new: 'নতুন স্টপ',
     edit: 'স্টপের তথ্য বদলান',
