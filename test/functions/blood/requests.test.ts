@@ -101,13 +101,14 @@ describe('createBloodRequest', () => {
 
       await postBloodRequest(requester, { area: 'hajiganj' });
 
-      await waitUntil(() =>
-        expect(inbox.getTexts(nearPhone)).toEqual(
-          Array(10).fill(expect.stringContaining('B+, General Hospital')),
+      // The trigger clears smsDueAt after the gateway has received the SMS.
+      await waitUntil(async () =>
+        expect(await readNotifications()).toMatchObject(
+          Array(12).fill({ smsDueAt: null }),
         ),
       );
-      expect(await readNotifications()).toMatchObject(
-        Array(12).fill({ smsDueAt: null }),
+      expect(inbox.getTexts(nearPhone)).toEqual(
+        Array(10).fill(expect.stringContaining('B+, General Hospital')),
       );
       expect(inbox.getTexts(excludedPhone)).toEqual([]);
     });
