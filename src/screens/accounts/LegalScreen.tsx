@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TextSection } from '../../components/TextSection';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSupportAction } from '../common/useSupportAction';
 
 interface LegalScreenProps {
   route: { name: 'Terms' | 'Privacy' };
@@ -12,7 +12,7 @@ interface LegalScreenProps {
 
 export function LegalScreen({ route }: LegalScreenProps) {
   const { t } = useFormatter();
-  const navigation = useAppNavigation();
+  const supportAction = useSupportAction();
   const { title, summary, sections } = t(`accounts.legal.${route.name}`, {
     returnObjects: true,
   });
@@ -23,12 +23,7 @@ export function LegalScreen({ route }: LegalScreenProps) {
         {sections.map(section => (
           <TextSection key={section.title} {...section} />
         ))}
-        <Button
-          label={t('accounts.contactSupport')}
-          variant="secondary"
-          icon="headset-outline"
-          onPress={() => navigation.navigate('Support')}
-        />
+        <Button {...supportAction} variant="secondary" icon="headset-outline" />
       </ScrollContent>
     </Screen>
   );

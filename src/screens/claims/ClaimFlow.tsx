@@ -12,14 +12,14 @@ import { useRequireAccount } from '../../hooks/useRequireAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSession } from '../../hooks/useSession';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { invokeCallable } from '../../services/callables';
 import { CodeForm } from '../accounts/code/CodeForm';
+import { useSupportAction } from '../common/useSupportAction';
 import { ClaimOverview } from './ClaimOverview';
 
 export function ClaimFlow({ listing }: { listing: Listing }) {
   const { t } = useFormatter();
-  const navigation = useAppNavigation();
+  const supportAction = useSupportAction();
   const { clients, queryClient } = useRuntime();
   const { uid } = useSession();
   const requireAccount = useRequireAccount();
@@ -62,13 +62,7 @@ export function ClaimFlow({ listing }: { listing: Listing }) {
         isLoading={codeRequest.isPending}
         onPress={requestCode}
       />
-      <Notice
-        message={t('claims.wrongPhone')}
-        action={{
-          label: t('accounts.contactSupport'),
-          onPress: () => navigation.navigate('Support'),
-        }}
-      />
+      <Notice message={t('claims.wrongPhone')} action={supportAction} />
     </ScrollContent>
   );
 }

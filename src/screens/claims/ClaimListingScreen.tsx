@@ -10,11 +10,13 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { useSupportAction } from '../common/useSupportAction';
 import { ClaimFlow } from './ClaimFlow';
 
 function ClaimOutcome({ listing }: { listing: Listing | null }) {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
+  const supportAction = useSupportAction();
   const { user } = useSession();
 
   if (user && listing?.ownerId === user.id) {
@@ -37,10 +39,7 @@ function ClaimOutcome({ listing }: { listing: Listing | null }) {
       tone="neutral"
       title={t('claims.unavailable.title')}
       message={t('claims.unavailable.message')}
-      action={{
-        label: t('accounts.contactSupport'),
-        onPress: () => navigation.navigate('Support'),
-      }}
+      action={supportAction}
     />
   );
 }

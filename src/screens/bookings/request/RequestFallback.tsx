@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { useExternalActions } from '../../../hooks/useExternalActions';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { OfflineBanner } from '../../common/OfflineBanner';
+import { useBrowseAction } from '../../common/useBrowseAction';
 
 interface RequestFallbackProps {
   title: string;
@@ -20,6 +21,7 @@ interface RequestFallbackProps {
 export function RequestFallback({ title, state, phone }: RequestFallbackProps) {
   const { t } = useFormatter();
   const { callPhone } = useExternalActions();
+  const browseAction = useBrowseAction();
   return (
     <Screen
       title={title}
@@ -31,16 +33,14 @@ export function RequestFallback({ title, state, phone }: RequestFallbackProps) {
             icon="calendar"
             tone="neutral"
             title={t('bookings.request.unavailable')}
-            message={t(
-              phone ? 'bookings.request.callInstead' : 'errors.common.notFound',
-            )}
+            message={phone ? t('bookings.request.callInstead') : undefined}
             action={
               phone
                 ? {
                     label: t('listing.callNow'),
                     onPress: () => callPhone(phone),
                   }
-                : undefined
+                : browseAction
             }
           />
         )}

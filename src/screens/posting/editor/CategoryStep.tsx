@@ -10,6 +10,7 @@ import { matchNames } from '../../../domain/search/matchNames';
 import { useReferenceData } from '../../../hooks/useDirectory';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useCategoryTile } from '../../common/useCategoryTile';
+import { useSupportAction } from '../../common/useSupportAction';
 
 interface CategoryStepProps {
   /** The step shows the children of this category, if it has any. */
@@ -95,9 +96,7 @@ function CategoryPicker({
         <EmptyState
           icon="search"
           tone="neutral"
-          title={t(
-            isSearching ? 'common.noMatches' : 'posting.editor.noCategories',
-          )}
+          title={t('common.noMatches')}
         />
       )}
     </>
@@ -105,9 +104,22 @@ function CategoryPicker({
 }
 
 export function CategoryStep(props: CategoryStepProps) {
+  const { t } = useFormatter();
+  const supportAction = useSupportAction();
   return (
     <AsyncContent state={useReferenceData('categories')}>
-      {categories => <CategoryPicker {...props} categories={categories} />}
+      {categories =>
+        categories.length > 0 ? (
+          <CategoryPicker {...props} categories={categories} />
+        ) : (
+          <EmptyState
+            icon="grid"
+            tone="neutral"
+            title={t('posting.editor.noCategories')}
+            action={supportAction}
+          />
+        )
+      }
     </AsyncContent>
   );
 }
