@@ -1,38 +1,43 @@
-/** `npm test`: the static checks, then every test layer in concurrent groups with their own emulators. */
+/** `npm test`: every test layer, in concurrent groups with their own emulators, and the static checks. */
 import { portOffset } from '../dev/emulators/environment';
 import { runCommand } from '../dev/processes/lifecycle';
 import { runProcess } from '../dev/processes/runProcess';
 
-const STATIC_CHECK_SCRIPTS = ['lint', 'format:check', 'typecheck'];
-
 /** Keeps the groups' ports apart from each other and from those of `npm run dev`. */
 const PORT_OFFSET_STEP = 10;
 
-/** Jest project names. `production` checks the queries of its own group, so each ends with it. */
-const PROJECT_GROUPS = [
-  ['acceptance'],
-  ['functions'],
-  [
-    'domain',
-    'rules',
-    'native-projects',
-    'native-android',
-    'native-ios',
-    'preview',
-  ],
+interface Group {
+  /** Jest project names. */
+  projects: string[];
+  /** The npm scripts that run after the projects. */
+  scripts: string[];
+}
+
+/**
+ * The static checks use the core that `acceptance`, the slowest layer, leaves idle at the end.
+ * They cannot run first: a later group's build of the functions would reload the running emulators.
+ */
+const GROUPS: Group[] = [
+  { projects: ['acceptance'], scripts: [] },
+  { projects: ['functions'], scripts: ['lint', 'format:check'] },
+  {
+    projects: [
+      'domain',
+      'rules',
+      'native-projects',
+      'native-android',
+      'native-ios',
+      'preview',
+    ],
+    scripts: ['typecheck'],
+  },
 ];
 
 // The compilers and React allocate quickly, so the default of 16 MB is collected too often.
 process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
-function runStaticCheck(script: string): Promise<number> {
-  return runProcess('npm', ['run', script]);
-}
-
-function runProjectGroup(
-  projects: string[],
-  groupIndex: number,
-): Promise<number> {
+/** `production` checks the queries of its own emulators, so each group ends with it. */
+function runProjects(projects: string[], groupIndex: number): Promise<number> {
   return runProcess(
     'node',
     [
@@ -52,12 +57,25 @@ function runProjectGroup(
   );
 }
 
-runCommand(async () => {
-  const checkExitCodes = await Promise.all(
-    STATIC_CHECK_SCRIPTS.map(runStaticCheck),
-  );
-  if (checkExitCodes.some(exitCode => exitCode !== 0)) {
-    return 1;
+/** Resolves a description of each step that failed. */
+async function runGroup(
+  { projects, scripts }: Group,
+  groupIndex: number,
+): Promise<string[]> {
+  const failedSteps: string[] = [];
+  if ((await runProjects(projects, groupIndex)) !== 0) {
+    failedSteps.push(`the Jest run of ${projects.join(', ')}`);
   }
-  return Math.max(...(await Promise.all(PROJECT_GROUPS.map(runProjectGroup))));
+  for (const script of scripts) {
+    if ((await runProcess('npm', ['run', script])) !== 0) {
+      failedSteps.push(`npm run ${script}`);
+    }
+  }
+  return failedSteps;
+}
+
+runCommand(async () => {
+  const failedSteps = (await Promise.all(GROUPS.map(runGroup))).flat();
+  failedSteps.forEach(step => console.error(`Failed: ${step}`));
+  return failedSteps.length > 0 ? 1 : 0;
 });
