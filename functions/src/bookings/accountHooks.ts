@@ -31,7 +31,7 @@ const ANONYMISED_FIELDS: Record<BookingParty, Partial<Booking>> = {
 };
 
 /** A listing's title is often its owner's name. */
-const ANONYMOUS_LISTING_FIELDS: Partial<Booking> = {
+const ANONYMISED_LISTING_FIELDS: Partial<Booking> = {
   listingId: null,
   title: '',
 };
@@ -74,7 +74,7 @@ async function anonymizeBooking(
   }
   await booking.ref.update({
     ...ANONYMISED_FIELDS[party],
-    ...(isOwnListing && ANONYMOUS_LISTING_FIELDS),
+    ...(isOwnListing && ANONYMISED_LISTING_FIELDS),
   });
 }
 
