@@ -15,6 +15,7 @@ import {
   publishSummaries,
   readPublishedIds,
 } from '../../fixtures/listingIndex';
+import { waitUntil } from '../../support/waitUntil';
 import { runMaintenance } from '../../fixtures/maintenance';
 
 const PUBLISHED_AT = Date.now();
@@ -31,6 +32,15 @@ async function publishOldListings(listingCount: number): Promise<Listing[]> {
   await saveListings(listings);
   await publishAllListings(PUBLISHED_AT);
   return listings;
+}
+
+/** Queues two events behind the deletions of the last reset, and waits until the trigger has handled both. */
+async function waitForQueuedTriggers(): Promise<void> {
+  const { id, ...fields } = buildListing();
+  await writeRecord(`listings/${id}`, fields);
+  await waitUntil(async () => expect(await readPublishedIds()).toEqual([id]));
+  await deleteRecord(`listings/${id}`);
+  await waitUntil(async () => expect(await readPublishedIds()).toEqual([]));
 }
 
 describe('repairListingIndex', () => {
@@ -109,6 +119,8 @@ describe('repairListingIndex', () => {
   });
 
   it('rebuilds shards of an earlier searchKeyVersion from the listings', async () => {
+    // A trigger throws on the invalid shard, and the emulator then kills its process with locks held.
+    await waitForQueuedTriggers();
     const [listing] = await publishOldListings(1);
     const searchKeyVersion = SEARCH_KEY_VERSION - 1;
     await writeRecord('publisher/checkpoint', { searchKeyVersion });
