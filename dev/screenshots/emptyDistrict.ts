@@ -18,3 +18,11 @@ export const EMPTY_DISTRICT: Partial<Scene> = {
     'cache:listingIndex': createCacheEntry([]),
   },
 };
+
+export const DISTRICT_WITHOUT_CATEGORIES: Partial<Scene> = {
+  ...EMPTY_DISTRICT,
+  storageItems: {
+    ...EMPTY_DISTRICT.storageItems,
+    'cache:categories:all': createCacheEntry([]),
+  },
+};

@@ -31,6 +31,7 @@ export const scenes: Scene[] = [
   { name: 'request-offline', path: DOCTOR_PATH, network: 'offline' },
   { name: 'request-error', path: DOCTOR_PATH, network: 'unreachable' },
   { name: 'request-unavailable', path: 'listings/land-baburhat/book' },
+  { name: 'request-removed', path: 'listings/missing/book' },
   {
     name: 'request-hotel',
     path: 'listings/hotel-river-view/book',

@@ -1,5 +1,6 @@
 import { createBlankValues } from '../../../src/domain/posting/formValues';
 import { getSampleEmail, SAMPLE_PASSWORD } from '../../sample/logins';
+import { DISTRICT_WITHOUT_CATEGORIES } from '../emptyDistrict';
 import type { Scene, SceneContext } from '../scene';
 
 const login = 'provider';
@@ -46,6 +47,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'category', path: 'post' },
+  { ...DISTRICT_WITHOUT_CATEGORIES, name: 'no-categories', path: 'post' },
   { name: 'subcategory', path: 'post?categoryId=repair' },
   { name: 'load-error', path: 'post', network: 'unreachable' },
   ...Object.entries(CATEGORY_IDS_BY_KIND).map(([kind, categoryId]): Scene => ({
