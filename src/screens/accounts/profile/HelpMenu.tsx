@@ -1,18 +1,15 @@
 import { MenuGroup, MenuRow } from '../../../components/Menu';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useSupportAction } from '../../common/useSupportAction';
 
 export function HelpMenu() {
   const { t } = useFormatter();
   const navigation = useAppNavigation();
+  const supportAction = useSupportAction();
   return (
     <MenuGroup title={t('accounts.menu.help')}>
-      <MenuRow
-        icon="headset"
-        tone="violet"
-        label={t('accounts.contactSupport')}
-        onPress={() => navigation.navigate('Support')}
-      />
+      <MenuRow {...supportAction} icon="headset" tone="violet" />
       <MenuRow
         icon="document-text"
         tone="neutral"
