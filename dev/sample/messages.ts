@@ -2,7 +2,7 @@ import { addBlock } from '../../functions/src/blocks/records';
 import { db } from '../../functions/src/core/admin';
 import { requireRecord } from '../../functions/src/core/documents';
 import { listingCollection } from '../../functions/src/listingIndex/publisher';
-import { ANONYMISED_FIELDS } from '../../functions/src/messages/accountHooks';
+import { ANONYMIZED_FIELDS } from '../../functions/src/messages/accountHooks';
 import type { Listing } from '../../src/domain/listings/listing';
 import {
   createEmptyThread,
@@ -165,7 +165,7 @@ async function saveSampleThread(sample: SampleThread, now: number) {
       blockerIds: blocker ? [getUid(blocker)] : [],
       resolvedThroughAt: sample.isResolved ? now : null,
       ...(sample.isProviderDeleted && {
-        ...ANONYMISED_FIELDS.providerId,
+        ...ANONYMIZED_FIELDS.providerId,
         isClosed: true,
       }),
     },

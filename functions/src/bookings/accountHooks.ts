@@ -12,7 +12,7 @@ import { activeBookingsQuery, bookingCollection } from './records';
 const PARTIES: BookingParty[] = ['requester', 'provider'];
 
 /** `reason` is removed for either party, because it may name the other. */
-const ANONYMISED_FIELDS: Record<BookingParty, Partial<Booking>> = {
+const ANONYMIZED_FIELDS: Record<BookingParty, Partial<Booking>> = {
   requester: {
     requesterId: null,
     requesterName: '',
@@ -31,7 +31,7 @@ const ANONYMISED_FIELDS: Record<BookingParty, Partial<Booking>> = {
 };
 
 /** A listing's title is often its owner's name. */
-const ANONYMISED_LISTING_FIELDS: Partial<Booking> = {
+const ANONYMIZED_LISTING_FIELDS: Partial<Booking> = {
   listingId: null,
   title: '',
 };
@@ -73,8 +73,8 @@ async function anonymizeBooking(
     );
   }
   await booking.ref.update({
-    ...ANONYMISED_FIELDS[party],
-    ...(isOwnListing && ANONYMISED_LISTING_FIELDS),
+    ...ANONYMIZED_FIELDS[party],
+    ...(isOwnListing && ANONYMIZED_LISTING_FIELDS),
   });
 }
 

@@ -11,7 +11,7 @@ import {
 import { syncThread } from './syncThread';
 
 /** The fields that identify each member. A listing's title is often its owner's name. */
-export const ANONYMISED_FIELDS = {
+export const ANONYMIZED_FIELDS = {
   residentId: { residentId: null, residentName: '' },
   providerId: {
     providerId: null,
@@ -21,7 +21,7 @@ export const ANONYMISED_FIELDS = {
   },
 } satisfies Record<string, Partial<Thread>>;
 
-type MemberField = keyof typeof ANONYMISED_FIELDS;
+type MemberField = keyof typeof ANONYMIZED_FIELDS;
 
 async function* readThreads(fieldPath: string, uid: string) {
   for await (const page of readPages(
@@ -59,7 +59,7 @@ async function removeMember(
     return;
   }
   await syncThread(thread.id, now, {
-    ...ANONYMISED_FIELDS[memberField],
+    ...ANONYMIZED_FIELDS[memberField],
     blockerIds: [],
     isClosed: true,
   });

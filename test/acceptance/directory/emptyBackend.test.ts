@@ -1,7 +1,7 @@
 import { createTestUser } from '../../fixtures/users';
 import { renderApp } from '../../support/renderApp';
 
-it('leads from a listing form without categories to Support', async () => {
+it('opens Support from the listing form when there are no categories', async () => {
   const app = await renderApp({ user: await createTestUser(), link: 'post' });
 
   await app.press('Contact support');
@@ -9,7 +9,7 @@ it('leads from a listing form without categories to Support', async () => {
   expect(await app.findByText('Common questions')).toBeOnTheScreen();
 });
 
-it('leads from the booking form of a missing listing to the services', async () => {
+it('opens Services from the booking form when the listing does not exist', async () => {
   const app = await renderApp({
     user: await createTestUser(),
     link: 'listings/missing/book',
